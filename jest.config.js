@@ -1,0 +1,33 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@tests/(.*)$': '<rootDir>/tests/$1',
+};
+
+const PURE_DIRECTORIES = ['src/rotation', 'src/game-state', 'src/lib'];
+
+function createPlatformProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testPathIgnorePatterns: ['/node_modules/', ...PURE_DIRECTORIES.map((path) => `/${path}/`)],
+    moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: PURE_DIRECTORIES.map((path) => `<rootDir>/${path}/**/*.test.ts`),
+      moduleNameMapper,
+    },
+    createPlatformProject('ios', ['<rootDir>/{src,dev,plugins,tests}/**/*.test.{ts,tsx}']),
+    createPlatformProject('android', [
+      '<rootDir>/tests/{acceptance,platform}/**/*.test.tsx',
+      '<rootDir>/src/device/**/*.test.ts',
+    ]),
+  ],
+};
