@@ -1,0 +1,127 @@
+/**
+ * The pure game model. A transition is `(game, ...arguments, nowMs) => Game` and returns the same
+ * reference if it does not apply. A selector never plans, and expects a game from resolveGame.
+ * Times named `…Sec` are game time: seconds of play since kick-off, whatever the clock's direction.
+ */
+
+// Data
+export {
+  DEFAULT_GAME_CONFIG,
+  GAME_CONFIG_RANGES,
+  type GameConfig,
+  gameConfigSchema,
+} from './config';
+export { createGame, type GameInput } from './create-game';
+export { type Game, type GamePlayer, gameSchema, type OutReason, type Rotation } from './schema';
+
+// Changes that time alone causes
+export { getNextResolveMs, resolveGame } from './resolve';
+
+// Clock transitions
+export {
+  adjustClock,
+  canAdjustClock,
+  CLOCK_STEP_SEC,
+  getSubsMovedByClock,
+  setClock,
+} from './clock-adjustment';
+export {
+  canFastForward,
+  endGame,
+  endPeriod,
+  endRehearsal,
+  hasKickedOff,
+  pauseClock,
+  startClock,
+  startFastForward,
+  stopFastForward,
+} from './clock-transitions';
+
+// Lineup transitions
+export { keepKeeper, swapKeeper } from './keeper';
+export { markPlayerAvailable, markPlayerOut, substitutePlayer } from './player-transitions';
+export {
+  backdateRotation,
+  canBackdateRotation,
+  catchUpRotations,
+  completeRotation,
+  completeRotationOnTime,
+  setAutoComplete,
+  skipRotation,
+} from './rotation-transitions';
+export { getUndoDescription, undoLastAction } from './undo';
+
+// Plan editing, before and during the game
+export { formatEditError } from './edit-error-text';
+export {
+  editRotation,
+  replaceRotationPlayer,
+  resetPlan,
+  type RotationEdit,
+  type RotationEditError,
+  type RotationEditResult,
+} from './plan-edit';
+export { getLineupBeforeRotation } from './projection';
+export { hasManualRotations } from './recalculation';
+
+// Clock selectors
+export {
+  getBreakEndMs,
+  getBreakRemainingSec,
+  getElapsedSec,
+  getEpochMs,
+  isFastForwarding,
+  isRehearsal,
+} from './clock';
+export {
+  type ClockReading,
+  formatClock,
+  formatGameTime,
+  getBreakLabelAt,
+  getClockReading,
+  getCurrentPeriodLabel,
+  getPeriodEndLabel,
+  getPeriodLabel,
+  parseClockReading,
+} from './clock-display';
+export {
+  getBreakTimesSec,
+  getGameLengthSec,
+  getPeriodCount,
+  getPeriodEndSec,
+  getPeriodStartSec,
+  isPeriodInProgress,
+  isPlayOver,
+} from './periods';
+
+// Lineup and plan selectors
+export { type GameChange, getGameChange } from './game-change';
+export { getKeeperCandidates, isKeeperChoiceDue, type KeeperCandidate } from './keeper';
+export {
+  getKeeperId,
+  getLineup,
+  getMissingPlayerCount,
+  getPlayer,
+  type Lineup,
+  type LineupPlayer,
+} from './lineup';
+export { getPlanBalance, getPlanOutline, type PlanBalance, type PlanOutline } from './plan-balance';
+export { getPendingKeeperSwap } from './planned-keeper';
+export type { Stint } from './played-time';
+export { getPlayerStats, type PlayerGameStat } from './player-stats';
+export {
+  getNextRotation,
+  getOverdueRotations,
+  getPlannedRotations,
+  getRotationNumber,
+  getRotationPairs,
+  isCatchUpNeeded,
+  isRotationLate,
+  type NextRotation,
+  type RotationPair,
+  type RotationPhase,
+} from './rotations';
+export { getTeamTargetSec } from './targets';
+
+// Summary
+export { type GameSummary, gameSummarySchema, getGameSummary, type PlayerSummary } from './summary';

@@ -1,0 +1,27 @@
+import { isPlayOver } from './periods';
+import { settleKeeperChoice } from './planned-keeper';
+import { recalculatePlan } from './recalculation';
+import { runTransition } from './resolve';
+import { skipOverdueRotations } from './rotation-records';
+import type { Game, LineupAction } from './schema';
+import { pushUndoEntry } from './undo-stack';
+
+export type LineupChange = { game: Game; action: LineupAction };
+
+/**
+ * Runs an unplanned lineup change and recalculates, as one undoable action. createChange returns
+ * undefined if it does not apply. Rows that are still overdue count as not having happened.
+ */
+export function runLineupAction(
+  game: Game,
+  nowMs: number,
+  createChange: (current: Game) => LineupChange | undefined,
+): Game {
+  return runTransition(game, nowMs, (current) => {
+    if (isPlayOver(current)) return current;
+
+    const change = createChange(settleKeeperChoice(skipOverdueRotations(current)));
+    if (!change) return current;
+    return pushUndoEntry(current, recalculatePlan(change.game), change.action, nowMs);
+  });
+}
