@@ -1,0 +1,50 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.evenbench';
+const ACCENT_COLOR = '#FFBE2E';
+const SCOREBOARD_COLOR = '#1D2480';
+
+/** Absolute, so that dev/app.config.js can reuse this configuration from its own directory. */
+function resolvePath(relativePath) {
+  return path.join(__dirname, relativePath);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Evenbench',
+  slug: 'evenbench',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android'],
+  icon: resolvePath('assets/icon.png'),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      monochromeImage: resolvePath('assets/monochrome-icon.png'),
+      backgroundColor: ACCENT_COLOR,
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/splash-icon.png'),
+        imageWidth: 112,
+        backgroundColor: SCOREBOARD_COLOR,
+      },
+    ],
+  ],
+};

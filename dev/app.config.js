@@ -1,0 +1,3 @@
+const productionConfig = require('../app.config');
+
+module.exports = { ...productionConfig, platforms: ['ios', 'android', 'web'] };

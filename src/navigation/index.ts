@@ -1,0 +1,2 @@
+export type { PaywallTrigger, RootStackParamList, ScreenProps } from './routes';
+export { useAppNavigation } from './use-app-navigation';
