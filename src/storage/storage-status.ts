@@ -1,0 +1,40 @@
+import { create } from 'zustand';
+
+import type { ReadFault } from './types';
+
+type StorageStatus = {
+  /** Keys whose stored content has been read or backed up, so that a write loses nothing. */
+  writableKeys: ReadonlySet<string>;
+  readFaults: readonly ReadFault[];
+  /** The latest text of each key that storage has not confirmed. null is a removal. */
+  pendingWrites: ReadonlyMap<string, string | null>;
+  hasFailedWrite: boolean;
+};
+
+export const useStorageStatus = create<StorageStatus>()(() => ({
+  writableKeys: new Set(),
+  readFaults: [],
+  pendingWrites: new Map(),
+  hasFailedWrite: false,
+}));
+
+export function recordReads(keys: readonly string[], faults: readonly ReadFault[]): void {
+  const status = useStorageStatus.getState();
+  const writableKeys = new Set([...status.writableKeys, ...keys]);
+  for (const fault of faults) {
+    if (fault.type !== 'corrupt') writableKeys.delete(fault.key);
+  }
+
+  // A corrupt value has left its key, so a repeated read cannot report it again.
+  const remainingFaults = status.readFaults.filter(
+    (fault) => fault.type === 'corrupt' || !keys.includes(fault.key),
+  );
+  useStorageStatus.setState({ writableKeys, readFaults: [...remainingFaults, ...faults] });
+}
+
+/** Other faults stay listed, because changes to their keys are not being saved. */
+export function dismissCorruptionFaults(): void {
+  useStorageStatus.setState(({ readFaults }) => ({
+    readFaults: readFaults.filter((fault) => fault.type !== 'corrupt'),
+  }));
+}
