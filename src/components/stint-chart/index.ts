@@ -1,0 +1,3 @@
+export { StintBar } from './StintBar';
+export { StintChart } from './StintChart';
+export type { ChartRow, ChartStint } from './types';

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { ColorToken } from '@/theme';
+
+import { AppText, type TextVariant } from './AppText';
+
+export type Action = { label: string; onPress: () => void; accessibilityLabel?: string };
+
+type Props = Action & { color?: ColorToken; variant?: TextVariant; disabled?: boolean };
+
+export function TextButton({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  color = 'brand',
+  variant = 'strong',
+  disabled = false,
+}: Props): ReactElement {
+  const stateClass = disabled ? 'opacity-40' : '';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 items-center justify-center active:opacity-60 ${stateClass}`}
+    >
+      <AppText variant={variant} color={color}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
