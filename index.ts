@@ -1,0 +1,11 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/device';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+
+import { BenchDisplayScreen, GamePlanScreen, GameScreen, SummaryScreen } from '@/game';
+import { SavedGameScreen } from '@/history';
+import type { RootStackParamList } from '@/navigation';
+import { PrivacyScreen, SettingsScreen, TermsScreen } from '@/settings';
+import { GameSetupScreen, LineupScreen, PlanScreen } from '@/setup';
+import { getActiveGameStackState, navigationRef } from '@/shell';
+import { PaywallScreen } from '@/subscription';
+import { NewTeamScreen, PasteRosterScreen, TeamScreen } from '@/team';
+import { TeamsScreen } from '@/team-list';
+import { useThemeColorScheme } from '@/theme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const THEME_BY_COLOR_SCHEME = { light: DefaultTheme, dark: DarkTheme };
+
+export function RootStack(): ReactElement {
+  const colorScheme = useThemeColorScheme();
+  const [initialState] = useState(getActiveGameStackState);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={THEME_BY_COLOR_SCHEME[colorScheme]}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Teams" component={TeamsScreen} />
+        <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+        <Stack.Screen name="Team" component={TeamScreen} />
+        <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
+        <Stack.Screen name="SavedGame" component={SavedGameScreen} />
+        <Stack.Screen name="GameSetup" component={GameSetupScreen} />
+        <Stack.Screen name="Lineup" component={LineupScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Game" component={GameScreen} />
+        <Stack.Screen name="GamePlan" component={GamePlanScreen} />
+        <Stack.Screen name="BenchDisplay" component={BenchDisplayScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

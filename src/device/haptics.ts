@@ -1,0 +1,17 @@
+import * as Haptics from 'expo-haptics';
+
+import type { HapticsService, HapticType } from '@/services';
+
+const PLAY_BY_TYPE: Record<HapticType, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export function createHapticsService(): HapticsService {
+  return {
+    playFeedback(type) {
+      void PLAY_BY_TYPE[type]();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export type HapticType = 'selection' | 'impact' | 'success';
+
+export type HapticsService = {
+  playFeedback(type: HapticType): void;
+};

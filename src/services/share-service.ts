@@ -1,0 +1,4 @@
+export type ShareService = {
+  /** Opens the system share sheet. */
+  shareText(text: string): Promise<void>;
+};

@@ -1,0 +1,24 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import { useGameStore } from '@/game';
+import type { RootStackParamList } from '@/navigation';
+
+type StackState = { routes: { name: keyof RootStackParamList }[] };
+
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+/** Returns a stack that shows the active game or its unsaved summary, with Teams below it. */
+export function getActiveGameStackState(): StackState {
+  const { game } = useGameStore.getState();
+  if (!game) return { routes: [{ name: 'Teams' }] };
+  return { routes: [{ name: 'Teams' }, { name: game.state === 'finished' ? 'Summary' : 'Game' }] };
+}
+
+export function openActiveGame(): void {
+  // Until the container is ready, its initial state opens the game.
+  if (!navigationRef.isReady() || !useGameStore.getState().game) return;
+
+  const routeName = navigationRef.getCurrentRoute()?.name;
+  if (routeName !== 'Game' && routeName !== 'BenchDisplay')
+    navigationRef.reset(getActiveGameStackState());
+}

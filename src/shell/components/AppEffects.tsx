@@ -1,0 +1,11 @@
+import { useGameAlerts } from '@/game';
+import { useEntitlementSync } from '@/subscription';
+
+import { openActiveGame } from '../active-game-route';
+
+/** Hosts the subscriptions that run on every screen. Mounted once the stores are loaded. */
+export function AppEffects(): null {
+  useEntitlementSync();
+  useGameAlerts({ onOpenGame: openActiveGame });
+  return null;
+}
