@@ -1,0 +1,7 @@
+/** The stored entitlement of a subscriber: `storedData: { entitlement: PRO_ENTITLEMENT }`. */
+export const PRO_ENTITLEMENT = {
+  pro: true,
+  productId: 'app.evenbench.pro.annual',
+  expiresAt: '2027-09-01T12:00:00.000Z',
+  lastCheckedAt: '2027-01-08T00:00:00.000Z',
+};
