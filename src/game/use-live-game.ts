@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type Game, resolveGame } from '@/game-state';
+
+import { useGameStore } from './game-store';
+import { getTickDelayMs } from './tick-delay';
+
+/** A resolved game and the instant to pass to its selectors. */
+export type LiveGame = { game: Game; nowMs: number };
+
+export function readLiveGame(): LiveGame | undefined {
+  const { game } = useGameStore.getState();
+  const nowMs = Date.now();
+  return game ? { game: resolveGame(game, nowMs), nowMs } : undefined;
+}
+
+function subscribeToLiveGame(listener: (liveGame: LiveGame | undefined) => void): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function emitLiveGame(): void {
+    clearTimeout(timeoutId);
+    const liveGame = readLiveGame();
+    const delayMs = liveGame && getTickDelayMs(liveGame.game, liveGame.nowMs);
+    if (delayMs !== undefined) timeoutId = setTimeout(emitLiveGame, delayMs);
+    listener(liveGame);
+  }
+
+  emitLiveGame();
+  const unsubscribeFromStore = useGameStore.subscribe(emitLiveGame);
+  const appStateSubscription = AppState.addEventListener('change', emitLiveGame);
+  return () => {
+    clearTimeout(timeoutId);
+    unsubscribeFromStore();
+    appStateSubscription.remove();
+  };
+}
+
+/**
+ * Returns the active game, and renders when it changes or its clock reaches the next second.
+ * An unfocused screen keeps its last value. Call it once per screen and pass the result down.
+ */
+export function useLiveGame(): LiveGame | undefined {
+  const [liveGame, setLiveGame] = useState(readLiveGame);
+  useFocusEffect(useCallback(() => subscribeToLiveGame(setLiveGame), []));
+  return liveGame;
+}
