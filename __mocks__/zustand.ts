@@ -13,10 +13,16 @@ export function create(stateCreator) {
   return stateCreator ? createRegisteredStore(stateCreator) : createRegisteredStore;
 }
 
+function resetStore(store) {
+  store.setState(store.getInitialState(), true);
+}
+
 /**
  * Discards all in-memory state, as the end of the process does. The storage status is created
- * before any persisted store, so it is reset first and the other resets are not written.
+ * before any persisted store, so the first pass blocks the writes that their resets cause. The
+ * second pass clears the record of those blocked writes.
  */
 export function resetAllStores() {
-  stores.forEach((store) => store.setState(store.getInitialState(), true));
+  stores.forEach(resetStore);
+  stores.forEach(resetStore);
 }

@@ -22,8 +22,8 @@ export function App({ services }: Props): ReactElement {
                 <AppEffects />
                 <StorageBanner>
                   <RootStack />
+                  <ToastHost />
                 </StorageBanner>
-                <ToastHost />
               </StartupGate>
             </AppTheme>
           </KeyboardProvider>

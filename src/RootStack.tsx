@@ -7,7 +7,7 @@ import { SavedGameScreen } from '@/history';
 import type { RootStackParamList } from '@/navigation';
 import { PrivacyScreen, SettingsScreen, TermsScreen } from '@/settings';
 import { GameSetupScreen, LineupScreen, PlanScreen } from '@/setup';
-import { getActiveGameStackState, navigationRef } from '@/shell';
+import { getActiveGameStackState, navigationRef, ScreenErrorBoundary } from '@/shell';
 import { PaywallScreen } from '@/subscription';
 import { NewTeamScreen, PasteRosterScreen, TeamScreen } from '@/team';
 import { TeamsScreen } from '@/team-list';
@@ -26,7 +26,10 @@ export function RootStack(): ReactElement {
       initialState={initialState}
       theme={THEME_BY_COLOR_SCHEME[colorScheme]}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         <Stack.Screen name="Teams" component={TeamsScreen} />
         <Stack.Screen name="NewTeam" component={NewTeamScreen} />
         <Stack.Screen name="Team" component={TeamScreen} />

@@ -1,5 +1,6 @@
+export { getActiveGameStackState, navigationRef } from './active-game-route';
 export { AppEffects } from './components/AppEffects';
 export { AppTheme } from './components/AppTheme';
+export { ScreenErrorBoundary } from './components/ScreenErrorBoundary';
 export { StartupGate } from './components/StartupGate';
 export { StorageBanner } from './components/StorageBanner';
-export { getActiveGameStackState, navigationRef } from './active-game-route';

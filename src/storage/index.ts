@@ -1,5 +1,5 @@
 export { createPersistedStore } from './persisted-store';
 export { listStoredKeys, readStoredValues } from './read';
-export { dismissCorruptionFaults, useStorageStatus } from './storage-status';
+export { dismissReadFaults, useStorageStatus } from './storage-status';
 export type { ReadFault, StoredValue } from './types';
 export { removeStoredKey, retryPendingWrites, writeStoredValue } from './write';

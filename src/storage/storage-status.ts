@@ -9,6 +9,8 @@ type StorageStatus = {
   /** The latest text of each key that storage has not confirmed. null is a removal. */
   pendingWrites: ReadonlyMap<string, string | null>;
   hasFailedWrite: boolean;
+  /** The label of a value that changed while its key was not writable. */
+  blockedWriteLabel?: string;
 };
 
 export const useStorageStatus = create<StorageStatus>()(() => ({
@@ -32,9 +34,6 @@ export function recordReads(keys: readonly string[], faults: readonly ReadFault[
   useStorageStatus.setState({ writableKeys, readFaults: [...remainingFaults, ...faults] });
 }
 
-/** Other faults stay listed, because changes to their keys are not being saved. */
-export function dismissCorruptionFaults(): void {
-  useStorageStatus.setState(({ readFaults }) => ({
-    readFaults: readFaults.filter((fault) => fault.type !== 'corrupt'),
-  }));
+export function dismissReadFaults(): void {
+  useStorageStatus.setState({ readFaults: [] });
 }

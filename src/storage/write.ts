@@ -32,10 +32,13 @@ async function writeText(key: string, text: string | null): Promise<boolean> {
  * A failed write stays pending for retryPendingWrites.
  */
 export async function writeStoredValue<Value>(
-  { key }: StoredValue<Value>,
+  { key, label }: StoredValue<Value>,
   value: Value,
 ): Promise<boolean> {
-  if (!useStorageStatus.getState().writableKeys.has(key)) return false;
+  if (!useStorageStatus.getState().writableKeys.has(key)) {
+    useStorageStatus.setState({ blockedWriteLabel: label });
+    return false;
+  }
   return writeText(key, encodeEnvelope(value));
 }
 

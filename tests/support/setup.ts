@@ -5,6 +5,7 @@ import { format } from 'node:util';
 import { resetAllStores } from 'zustand';
 
 import { installAppStateMock } from './app-state';
+import { restoreStorage } from './storage-faults';
 import { START_TIME_MS } from './stored-data';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -36,6 +37,7 @@ let consoleMessages = [];
 beforeEach(async () => {
   jest.useFakeTimers({ now: START_TIME_MS });
   installAppStateMock();
+  restoreStorage();
   resetAllStores();
   await AsyncStorage.clear();
   jest.clearAllMocks();

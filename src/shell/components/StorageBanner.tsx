@@ -1,36 +1,68 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui';
-import { retryPendingWrites, useStorageStatus } from '@/storage';
+import { dismissReadFaults, retryPendingWrites, useStorageStatus } from '@/storage';
+
+import { describeReadFault } from '../read-fault-text';
 
 const RETRY_INTERVAL_MS = 5000;
 
-type Props = { children: ReactNode };
-
-/** Shows a banner below children while changes are not being saved, and retries failed writes. */
-export function StorageBanner({ children }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
+function useWriteRetry(): void {
   const hasFailedWrite = useStorageStatus((status) => status.hasFailedWrite);
-
   useEffect(() => {
     if (!hasFailedWrite) return;
     const intervalId = setInterval(retryPendingWrites, RETRY_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [hasFailedWrite]);
+}
+
+function useStorageNotice(): ComponentProps<typeof Notice> | undefined {
+  const hasFailedWrite = useStorageStatus((status) => status.hasFailedWrite);
+  const blockedWriteLabel = useStorageStatus((status) => status.blockedWriteLabel);
+  const readFault = useStorageStatus((status) => status.readFaults[0]);
+
+  if (hasFailedWrite) {
+    return {
+      title: 'Couldn’t save',
+      message: 'Still trying. Is your phone full?',
+      action: { label: 'Retry', onPress: retryPendingWrites },
+    };
+  }
+  if (readFault) {
+    return { ...describeReadFault(readFault), action: { label: 'OK', onPress: dismissReadFaults } };
+  }
+  if (blockedWriteLabel !== undefined) {
+    return {
+      title: `Not saving ${blockedWriteLabel}`,
+      message: 'That would replace the copy that didn’t open.',
+    };
+  }
+  return undefined;
+}
+
+type Props = { children: ReactNode };
+
+/** Shows a storage problem below children, without covering them, and retries failed writes. */
+export function StorageBanner({ children }: Props): ReactElement {
+  useWriteRetry();
+  const notice = useStorageNotice();
+  const hasNotice = notice !== undefined;
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(
+    () => (hasNotice ? { ...insets, bottom: 0 } : insets),
+    [hasNotice, insets],
+  );
 
   return (
     <View className="flex-1 bg-background">
-      {children}
-      {hasFailedWrite && (
+      <View className="flex-1">
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </View>
+      {hasNotice && (
         <View className="bg-danger-tint px-1.5" style={{ paddingBottom: insets.bottom }}>
-          <Notice
-            tone="danger"
-            title="Couldn’t save"
-            message="Still trying. Keep Evenbench open and free up some space."
-            action={{ label: 'Retry', onPress: retryPendingWrites }}
-          />
+          <Notice tone="danger" {...notice} />
         </View>
       )}
     </View>
