@@ -5,7 +5,7 @@ import { findChromium } from './scripts/find-chromium';
 const PREVIEW_PORT = 4173;
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of a fresh export. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 type DeviceOptions = { safeAreaInsets: { top: number; bottom: number }; fontScale: number };
 
