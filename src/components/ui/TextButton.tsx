@@ -26,7 +26,7 @@ export function TextButton({
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 items-center justify-center active:opacity-60 ${stateClass}`}
     >
-      <AppText variant={variant} color={color}>
+      <AppText variant={variant} color={color} className="text-center">
         {label}
       </AppText>
     </Pressable>

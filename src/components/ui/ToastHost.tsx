@@ -55,7 +55,11 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent): 
             )}
           </View>
         </Pressable>
-        {action && <TextButton {...action} color="accent" onPress={runAction} />}
+        {action && (
+          <View className="max-w-[40%]">
+            <TextButton {...action} color="accent" onPress={runAction} />
+          </View>
+        )}
       </View>
     </View>
   );
