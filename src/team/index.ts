@@ -1,0 +1,17 @@
+export { NewTeamScreen } from './components/NewTeamScreen';
+export { PasteRosterScreen } from './components/PasteRosterScreen';
+export { TeamScreen } from './components/TeamScreen';
+export { DEMO_SQUAD_SIZE_RANGE, DEMO_TEAM_ID } from './demo-team';
+export { getSport, type GameFormat } from './sports';
+export { formatTeamSubtitle, getActivePlayers, type Player, type Team } from './team';
+export {
+  checkNewGame,
+  checkNewTeam,
+  checkTeamAccess,
+  deleteTeam,
+  saveTeamConfig,
+  setDemoKeeper,
+  setDemoSquadSize,
+} from './team-actions';
+export { getTeamConfig } from './team-config';
+export { findTeam, useLimitContext, useTeam, useTeamStore } from './team-store';
