@@ -1,4 +1,4 @@
-import { useGameAlerts } from '@/game';
+import { useGameAlerts, useGameLifecycle } from '@/game';
 import { useEntitlementSync } from '@/subscription';
 
 import { openActiveGame } from '../active-game-route';
@@ -6,6 +6,7 @@ import { openActiveGame } from '../active-game-route';
 /** Hosts the subscriptions that run on every screen. Mounted once the stores are loaded. */
 export function AppEffects(): null {
   useEntitlementSync();
+  useGameLifecycle();
   useGameAlerts({ onOpenGame: openActiveGame });
   return null;
 }
