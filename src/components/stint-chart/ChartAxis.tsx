@@ -5,46 +5,62 @@ import { formatDuration, SEC_PER_MINUTE } from '@/lib';
 
 import { AppText } from '../ui';
 
-type AxisLabel = { text: string; atSec: number };
+/** Labels closer together than this fraction of the axis would overlap. */
+const MIN_LABEL_DISTANCE = 0.15;
 
-function getAxisLabels(periodEndTimesSec: readonly number[], lengthSec: number): AxisLabel[] {
-  if (periodEndTimesSec.length > 2) {
-    return periodEndTimesSec.map((endSec, index) => {
-      const startSec = periodEndTimesSec[index - 1] ?? 0;
-      return { text: `Q${index + 1}`, atSec: (startSec + endSec) / 2 };
-    });
-  }
+/** position is a fraction of the axis. */
+type AxisLabel = { text: string; position: number };
+
+function getQuarterLabels(periodEndTimesSec: readonly number[], lengthSec: number): AxisLabel[] {
+  return periodEndTimesSec.flatMap((endSec, index) => {
+    const startSec = periodEndTimesSec[index - 1] ?? 0;
+    if (endSec - startSec < MIN_LABEL_DISTANCE * lengthSec) return [];
+    return { text: `Q${index + 1}`, position: (startSec + endSec) / 2 / lengthSec };
+  });
+}
+
+function getAxisLabels({ periodEndTimesSec, periodCount }: Props): AxisLabel[] {
+  const lengthSec = Math.max(...periodEndTimesSec);
+  if (lengthSec === 0) return [];
+  if (periodCount > 2) return getQuarterLabels(periodEndTimesSec, lengthSec);
 
   const isWholeMinutes = lengthSec % SEC_PER_MINUTE === 0;
   const endText = isWholeMinutes ? String(lengthSec / SEC_PER_MINUTE) : formatDuration(lengthSec);
-  // A label in the outer 30% of the axis would overlap the start or end label.
-  const halfTimeLabels = periodEndTimesSec
-    .slice(0, -1)
-    .filter((endSec) => endSec > 0.3 * lengthSec && endSec < 0.7 * lengthSec)
-    .map((endSec) => ({ text: 'Half', atSec: endSec }));
-  return [{ text: '0', atSec: 0 }, ...halfTimeLabels, { text: endText, atSec: lengthSec }];
+  const labels = [
+    { text: '0', position: 0 },
+    { text: endText, position: 1 },
+  ];
+
+  const halfTimePosition = Math.min(...periodEndTimesSec) / lengthSec;
+  const edgeDistance = Math.min(halfTimePosition, 1 - halfTimePosition);
+  if (edgeDistance > 2 * MIN_LABEL_DISTANCE) {
+    labels.push({ text: 'Half', position: halfTimePosition });
+  }
+  return labels;
 }
 
-type Props = { periodEndTimesSec: readonly number[]; lengthSec: number };
+function getAlignmentClass(position: number): string {
+  if (position === 0) return 'text-left';
+  return position === 1 ? '-ml-12 text-right' : '-ml-6 text-center';
+}
 
-export function ChartAxis({ periodEndTimesSec, lengthSec }: Props): ReactElement {
-  const labels = lengthSec > 0 ? getAxisLabels(periodEndTimesSec, lengthSec) : [];
+type Props = { periodEndTimesSec: readonly number[]; periodCount: number };
+
+export function ChartAxis(props: Props): ReactElement {
   return (
     <View aria-hidden className="h-5">
-      {labels
-        .filter((label) => label.atSec <= lengthSec)
-        .map(({ text, atSec }) => (
-          <AppText
-            key={text}
-            variant="footnote"
-            color="secondary"
-            maxFontSizeMultiplier={1.15}
-            className="absolute -ml-6 w-12 text-center"
-            style={{ left: `${(100 * atSec) / lengthSec}%` }}
-          >
-            {text}
-          </AppText>
-        ))}
+      {getAxisLabels(props).map(({ text, position }) => (
+        <AppText
+          key={text}
+          variant="footnote"
+          color="secondary"
+          maxFontSizeMultiplier={1.15}
+          className={`absolute w-12 ${getAlignmentClass(position)}`}
+          style={{ left: `${100 * position}%` }}
+        >
+          {text}
+        </AppText>
+      ))}
     </View>
   );
 }

@@ -1,21 +1,23 @@
-import type { ReactNode } from 'react';
+import type { Tone } from '../ui';
 
 export type ChartStint = {
   startSec: number;
   endSec: number;
-  /** projected is drawn lighter, for the remainder of a game in progress. */
-  type: 'field' | 'goal' | 'projected';
+  type: 'field' | 'goal';
+  /** Drawn lighter, for the remainder of a game in progress. */
+  isProjected?: boolean;
 };
+
+export type ChartBadge = { label: string; tone: Tone };
 
 export type ChartRow = {
   id: string;
   name: string;
-  /** Shown below the name, for example "Injured". */
+  /** Shown below the bar, for example "Arrived late". */
   note?: string;
   stints: readonly ChartStint[];
   totalSec: number;
-  /** Shown after the total, for example a Pill. */
-  trailing?: ReactNode;
-  /** Replaces the default label, which is the name and the total. */
-  accessibilityLabel?: string;
+  /** Shown after the total. */
+  badge?: ChartBadge;
+  accessibilityLabel: string;
 };

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getPlannedRotations, hasManualRotations, type Game } from '@/game-state';
+import { formatCount } from '@/lib';
+
+import { Notice, SectionHeader, SegmentedControl } from '../ui';
+import { getBalanceNotice } from './balance-notice';
+import { NoRotationsCard } from './NoRotationsCard';
+import { describePlan } from './plan-description';
+import { PlanHeadline } from './PlanHeadline';
+
+const TAB_OPTIONS = [
+  { value: 'rotations', label: 'Rotations' },
+  { value: 'minutes', label: 'Minutes' },
+] as const;
+
+export type PlanTab = (typeof TAB_OPTIONS)[number]['value'];
+
+type Props = {
+  game: Game;
+  nowMs: number;
+  /** Undefined if the timeline is short enough to need no tabs. */
+  tab?: PlanTab;
+  onTabChange: (tab: PlanTab) => void;
+  onReset: () => void;
+};
+
+function TimelineHeader({ game, onReset }: Pick<Props, 'game' | 'onReset'>): ReactElement {
+  if (game.rotations.length === 0) return <NoRotationsCard game={game} />;
+
+  const title = formatCount(game.rotations.length, 'rotation');
+  if (hasManualRotations(game)) {
+    return (
+      <SectionHeader title={title} action={{ label: 'Reset to automatic', onPress: onReset }} />
+    );
+  }
+  const isEditable = getPlannedRotations(game).length > 0;
+  return <SectionHeader title={title} detail={isEditable ? 'Tap to edit' : 'None left'} />;
+}
+
+export function PlanListHeader({ game, nowMs, tab, onTabChange, onReset }: Props): ReactElement {
+  const description = describePlan(game, nowMs);
+  const notice = getBalanceNotice(game, description);
+  return (
+    <>
+      <View className="gap-2.5">
+        <PlanHeadline description={description} />
+        {notice && <Notice {...notice} />}
+        {tab && (
+          <SegmentedControl
+            label="Plan view"
+            optionRole="tab"
+            options={TAB_OPTIONS}
+            value={tab}
+            onChange={onTabChange}
+          />
+        )}
+      </View>
+      {tab !== 'minutes' && <TimelineHeader game={game} onReset={onReset} />}
+    </>
+  );
+}

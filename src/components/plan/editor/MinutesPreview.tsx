@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getPlayerStats, type Game, type PlayerGameStat } from '@/game-state';
+import { formatDeviation, formatDuration } from '@/lib';
+
+import { AppText, Notice, Numeral } from '../../ui';
+import { getBalanceNotice } from '../balance-notice';
+import { describePlan } from '../plan-description';
+
+type TileProps = { stat: PlayerGameStat; previousSec: number };
+
+function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps): ReactElement {
+  const changeSec = projectedSec - previousSec;
+  const changeText = changeSec === 0 ? 'no change' : `was ${formatDuration(previousSec)}`;
+  return (
+    <View
+      accessible
+      aria-label={`${player.name} would play ${formatDuration(projectedSec)}, ${changeText}`}
+      className="w-1/3 p-[3px]"
+    >
+      <View className="grow rounded-control bg-muted px-2.5 py-1.5">
+        <AppText variant="captionStrong" numberOfLines={1}>
+          {player.name}
+        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between">
+          <Numeral size={19}>{formatDuration(projectedSec)}</Numeral>
+          {changeSec !== 0 && (
+            <AppText variant="badge" color={changeSec < 0 ? 'warning' : 'brand'}>
+              {formatDeviation(changeSec)}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+type Props = { game: Game; editedGame: Game; nowMs: number };
+
+/** Shows the projected minutes of editedGame and how they differ from those of game. */
+export const MinutesPreview = memo(function MinutesPreview({
+  game,
+  editedGame,
+  nowMs,
+}: Props): ReactElement {
+  const description = describePlan(editedGame, nowMs);
+  const notice = getBalanceNotice(editedGame, description) ?? {
+    tone: description.tone,
+    title: description.resultText,
+    message: description.scheduleText,
+  };
+  const previousSecByPlayerId = new Map(
+    getPlayerStats(game, nowMs).map((stat) => [stat.player.id, stat.projectedSec]),
+  );
+  const stats = getPlayerStats(editedGame, nowMs).filter((stat) => stat.isCompared);
+
+  return (
+    <View className="gap-2">
+      <Notice {...notice} />
+      <View className="-m-[3px] flex-row flex-wrap">
+        {stats.map((stat) => (
+          <MinutesTile
+            key={stat.player.id}
+            stat={stat}
+            previousSec={previousSecByPlayerId.get(stat.player.id) ?? 0}
+          />
+        ))}
+      </View>
+    </View>
+  );
+});

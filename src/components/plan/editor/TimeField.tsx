@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  getClockReading,
+  getPeriodLabel,
+  getPeriodStartSec,
+  type ClockReading,
+  type Game,
+} from '@/game-state';
+
+import { Card, SegmentedControl, StepperRow } from '../../ui';
+import { hasPeriodInTime } from '../rotation-text';
+
+const TIME_STEP_SEC = 15;
+
+function getMaxClockSec(game: Game, periodIndex: number): number {
+  if (!game.config.countDown) return game.config.lengthSec;
+  return getClockReading(game, getPeriodStartSec(game, periodIndex), periodIndex).clockSec;
+}
+
+type Props = {
+  game: Game;
+  reading: ClockReading;
+  onChange: (reading: ClockReading) => void;
+  onValidityChange: (isValid: boolean) => void;
+};
+
+/** Enters a rotation's time in the direction of the game's clock. */
+export function TimeField({ game, reading, onChange, onValidityChange }: Props): ReactElement {
+  const periodOptions = game.periodEndTimesSec.map((_, periodIndex) => ({
+    value: periodIndex,
+    label: getPeriodLabel(game.config, periodIndex),
+  }));
+
+  return (
+    <Card>
+      {hasPeriodInTime(game.config) && (
+        <View className="px-3.5 pt-3.5">
+          <SegmentedControl
+            label="Period"
+            options={periodOptions}
+            value={reading.periodIndex}
+            onChange={(periodIndex) => onChange({ ...reading, periodIndex })}
+          />
+        </View>
+      )}
+      <StepperRow
+        title={game.config.countDown ? 'Time left' : 'Time'}
+        unit="duration"
+        min={0}
+        max={getMaxClockSec(game, reading.periodIndex)}
+        step={TIME_STEP_SEC}
+        value={reading.clockSec}
+        onChange={(clockSec) => onChange({ ...reading, clockSec })}
+        onValidityChange={onValidityChange}
+      />
+    </Card>
+  );
+}

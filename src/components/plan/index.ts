@@ -1,0 +1,2 @@
+export { describePlan } from './plan-description';
+export { PlanView } from './PlanView';

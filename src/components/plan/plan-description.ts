@@ -1,0 +1,113 @@
+import {
+  getBreakTimesSec,
+  getPlanBalance,
+  getPlanOutline,
+  getPlayerStats,
+  hasManualRotations,
+  type Game,
+  type PlanBalance,
+} from '@/game-state';
+import { formatCount, formatDuration } from '@/lib';
+import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
+
+import type { Tone } from '../ui';
+
+/**
+ * identical: all rotating players get the same time, to the second.
+ * even: their times are within MAX_EVEN_SPREAD_SEC.
+ * proportional: their times differ only because of an absence or uncounted time in goal.
+ */
+export type Fairness =
+  'noBench' | 'identical' | 'even' | 'proportional' | 'bestPossible' | 'uneven';
+
+const TONE_BY_FAIRNESS: Record<Fairness, Tone> = {
+  noBench: 'neutral',
+  identical: 'success',
+  even: 'success',
+  proportional: 'success',
+  bestPossible: 'info',
+  uneven: 'warning',
+};
+
+export type PlanDescription = {
+  fairness: Fairness;
+  tone: Tone;
+  balance: PlanBalance;
+  /** The range of the rotating players' projected times. */
+  minSec: number;
+  maxSec: number;
+  /** For example "3 subs every 5:00". */
+  scheduleText: string;
+  /** For example "Everyone plays 25:00". */
+  resultText: string;
+  rotationCount: number;
+};
+
+function hasNoBench(game: Game): boolean {
+  const { benchCount, rotationCount } = getPlanOutline(game);
+  return benchCount === 0 && rotationCount === 0;
+}
+
+function getFairness(game: Game, balance: PlanBalance, rangeSec: number): Fairness {
+  if (!balance.isEven) {
+    return balance.isBestPossible && !hasManualRotations(game) ? 'bestPossible' : 'uneven';
+  }
+  if (hasNoBench(game)) return 'noBench';
+  if (rangeSec === 0) return 'identical';
+  return rangeSec <= MAX_EVEN_SPREAD_SEC ? 'even' : 'proportional';
+}
+
+function formatSchedule(game: Game): string {
+  const { rotationCount, intervalSec, subsPerRotation } = getPlanOutline(game);
+  if (hasNoBench(game)) return 'No bench players';
+  if (rotationCount === 0) return 'No rotations';
+
+  const rotationsText = formatCount(rotationCount, 'rotation');
+  if (subsPerRotation === undefined) return rotationsText;
+
+  const subsText = formatCount(subsPerRotation, 'sub');
+  const dueTimesSec = game.rotations.flatMap((row) => (row.status === 'skipped' ? [] : row.dueSec));
+  if (dueTimesSec.join() === getBreakTimesSec(game).join()) {
+    return `${subsText} at ${rotationCount === 1 ? 'half time' : 'each break'}`;
+  }
+  if (intervalSec === undefined || rotationCount === 1) return `${rotationsText} of ${subsText}`;
+  return `${subsText} every ${formatDuration(intervalSec)}`;
+}
+
+function formatShare(playerCount: number, projectedSec: number): string {
+  return `${formatCount(playerCount, 'plays', 'play')} ${formatDuration(projectedSec)}`;
+}
+
+function formatResult(projectedSecs: readonly number[], minSec: number, maxSec: number): string {
+  if (minSec === maxSec) return `Everyone plays ${formatDuration(maxSec)}`;
+
+  const minCount = projectedSecs.filter((projectedSec) => projectedSec === minSec).length;
+  const maxCount = projectedSecs.filter((projectedSec) => projectedSec === maxSec).length;
+  const hasTwoShares = minCount + maxCount === projectedSecs.length;
+  if (hasTwoShares && maxSec - minSec > MAX_EVEN_SPREAD_SEC) {
+    return `${formatShare(maxCount, maxSec)} and ${formatShare(minCount, minSec)}`;
+  }
+  return `Players get ${formatDuration(minSec)} to ${formatDuration(maxSec)}`;
+}
+
+/** Describes how the game ends if the plan is followed. nowMs matters only to a running clock. */
+export function describePlan(game: Game, nowMs = 0): PlanDescription {
+  const balance = getPlanBalance(game, nowMs);
+  const projectedSecs = getPlayerStats(game, nowMs)
+    .filter((stat) => stat.isCompared)
+    .map((stat) => stat.projectedSec);
+  const maxSec = Math.max(0, ...projectedSecs);
+  const minSec = Math.min(maxSec, ...projectedSecs);
+  const fairness = getFairness(game, balance, maxSec - minSec);
+
+  return {
+    fairness,
+    tone: TONE_BY_FAIRNESS[fairness],
+    balance,
+    minSec,
+    maxSec,
+    scheduleText: formatSchedule(game),
+    resultText: formatResult(projectedSecs, minSec, maxSec),
+    rotationCount: getPlanOutline(game).rotationCount,
+  };
+}

@@ -1,0 +1,2 @@
+export { joinParagraphs } from './paragraphs';
+export { ShareButton } from './ShareButton';

@@ -1,0 +1,3 @@
+export { formatGameDate } from './game-date';
+export { isEvenGame } from './summary-description';
+export { SummaryView } from './SummaryView';
