@@ -1,3 +1,4 @@
+import { showToast } from '@/components/ui';
 import type { BillingService, Product, PurchaseResult, StoreEntitlement } from '@/services';
 import { NO_ENTITLEMENT, PRODUCT_IDS, useEntitlementStore } from '@/subscription';
 
@@ -37,6 +38,14 @@ function createSubscription(productId: string): StoreEntitlement {
 function readCachedEntitlement(): StoreEntitlement {
   const { pro, productId, expiresAt } = useEntitlementStore.getState();
   return { pro, productId, expiresAt };
+}
+
+function showManagementNotice(): void {
+  showToast({
+    title: 'Simulated store',
+    message: 'A release build opens the store’s subscription page here.',
+    tone: 'info',
+  });
 }
 
 /** A store with one account, held in memory. */
@@ -100,7 +109,7 @@ export function createBillingFake(initialMode: BillingMode = 'succeed'): Billing
     purchase: (productId) => sendResponse(() => purchaseProduct(productId)),
     restore: () => sendResponse(restoreSubscription),
     getEntitlement: () => sendResponse(getAccountEntitlement),
-    manageSubscription: () => sendResponse(() => undefined),
+    manageSubscription: () => sendResponse(showManagementNotice),
     addTransactionListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
