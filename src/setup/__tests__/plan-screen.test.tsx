@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { clearActiveGame, useGameStore } from '@/game';
+import { deletePlayer } from '@/team/player-actions';
+import { flushEffects, launchApp, pressButton, relaunchApp } from '@tests/support/app-driver';
+import {
+  createFinishedGame,
+  createPausedGame,
+  createReadyGame,
+} from '@tests/support/game-builders';
+import { createReturningCoachData } from '@tests/support/setup-builders';
+import { dragPlayer, getLineupNames, launchToLineup } from '@tests/support/setup-driver';
+
+const SEC_PER_WEEK = 7 * 24 * 60 * 60;
+
+function getActiveGame() {
+  return useGameStore.getState().game;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+describe('a manual edit', () => {
+  beforeEach(async () => {
+    await launchToLineup();
+    await pressButtons('Build plan', /^Rotation 1 at 5:00/, 'Increase Time', 'Save rotation');
+  });
+
+  test('is kept after going back without changing anything', async () => {
+    await pressButtons('Back', 'Back', 'Choose lineup', 'Build plan');
+
+    expect(screen.getByLabelText(/^Rotation 1 at 5:15/)).toBeOnTheScreen();
+  });
+
+  test('is kept after a restart', async () => {
+    await relaunchApp();
+    await pressButtons('Play Harbour Hawks', 'Build plan');
+
+    expect(screen.getByLabelText(/^Rotation 1 at 5:15/)).toBeOnTheScreen();
+  });
+
+  test('is dropped with a notice when the lineup changes', async () => {
+    await pressButton('Back');
+    await dragPlayer('kai', -190);
+    await pressButton('Build plan');
+
+    expect(screen.getByLabelText(/^Rotation 1 at 5:00/)).toBeOnTheScreen();
+    expect(screen.getByText('Plan rebuilt without your edits')).toBeOnTheScreen();
+  });
+
+  test('is discarded by Reset to automatic', async () => {
+    await pressButtons('Reset to automatic', 'Reset plan');
+
+    expect(screen.getByLabelText(/^Rotation 1 at 5:00/)).toBeOnTheScreen();
+  });
+
+  test('is part of the started game', async () => {
+    await pressButton('Start game');
+
+    expect(getActiveGame().rotations[0]).toMatchObject({ dueSec: 315, manual: true });
+  });
+});
+
+describe('an absence', () => {
+  beforeEach(async () => {
+    await launchToLineup();
+    await dragPlayer('finn', 90);
+  });
+
+  test('survives a restart', async () => {
+    await relaunchApp();
+    await pressButton('Play Harbour Hawks');
+
+    expect(getLineupNames('Unavailable')).toEqual(['Finn']);
+  });
+
+  test('is forgotten a week later', async () => {
+    await relaunchApp({ afterSec: SEC_PER_WEEK });
+    await pressButton('Play Harbour Hawks');
+
+    expect(getLineupNames('Bench')).toEqual(['Kai', 'Isla', 'Finn']);
+  });
+
+  test('survives a change of the roster', async () => {
+    await act(async () => deletePlayer('team-1', 'ava'));
+
+    expect(getLineupNames('Bench')).toEqual(['Isla']);
+  });
+
+  test('survives a game that is discarded before kick-off', async () => {
+    await pressButtons('Build plan', 'Start game', 'Back');
+    act(clearActiveGame);
+    await pressButton('Play Harbour Hawks');
+
+    expect(getLineupNames('Unavailable')).toEqual(['Finn']);
+  });
+
+  test('is forgotten after kick-off', async () => {
+    await pressButtons('Build plan', 'Start game', 'Start');
+    await act(async () => clearActiveGame());
+    await relaunchApp();
+    await pressButton('Play Harbour Hawks');
+
+    expect(getLineupNames('Bench')).toEqual(['Kai', 'Isla', 'Finn']);
+  });
+});
+
+test('a double tap on Start game creates one game', async () => {
+  await launchToLineup();
+  await pressButton('Build plan');
+  const button = screen.getByRole('button', { name: 'Start game' });
+  const gameListener = jest.fn();
+  const unsubscribe = useGameStore.subscribe(gameListener);
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushEffects();
+  unsubscribe();
+
+  expect(gameListener).toHaveBeenCalledTimes(1);
+});
+
+describe('Start game with an active game', () => {
+  async function startSecondGame(createActiveGame) {
+    const storedData = { activeGame: { game: createActiveGame({ id: 'first-game' }) } };
+    await launchApp({ storedData: createReturningCoachData({ storedData }) });
+    await pressButtons('Back', 'Open Demo team', 'Set up a game');
+    await pressButtons('Choose lineup', 'Build plan', 'Start game');
+  }
+
+  test.each([
+    ['Replace the waiting game?', createReadyGame],
+    ['A game is still going', createPausedGame],
+    ['Your last game isn’t saved', createFinishedGame],
+  ])('shows "%s" and replaces nothing', async (expectedTitle, createActiveGame) => {
+    await startSecondGame(createActiveGame);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(getActiveGame().id).toBe('first-game');
+  });
+
+  test('leads to the unsaved summary', async () => {
+    await startSecondGame(createFinishedGame);
+
+    await pressButton('Open the summary');
+
+    expect(screen.getByRole('button', { name: 'Save to history' })).toBeOnTheScreen();
+  });
+
+  test('replaces it after a confirmation', async () => {
+    await startSecondGame(createPausedGame);
+
+    await pressButton('Discard it and start this one');
+
+    expect(getActiveGame()).toMatchObject({ teamId: 'demo', state: 'ready' });
+  });
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { getStartingReason } from '@/history';
+import { getActivePlayers, getSport } from '@/team';
+
+import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
+import type { GameDraft } from '../use-game-draft';
+import { AttendanceSheet } from './AttendanceSheet';
+import { KeeperChoiceSheet, type KeeperRole } from './KeeperChoiceSheet';
+import { LineupPlayerSheet } from './LineupPlayerSheet';
+
+export type LineupSheetState =
+  { type: 'attendance' } | { type: KeeperRole } | { type: 'player'; player: DraftPlayer };
+
+type Props = { sheet: LineupSheetState; draft: GameDraft; onClose: () => void };
+
+export function LineupSheet({ sheet, draft, onClose }: Props): ReactElement {
+  const { team, season, lineup, setLineup } = draft;
+
+  function submitLineup(nextLineup: StartingLineup): void {
+    setLineup(nextLineup);
+    onClose();
+  }
+
+  switch (sheet.type) {
+    case 'attendance':
+      return (
+        <AttendanceSheet
+          players={getActivePlayers(team)}
+          lineup={lineup}
+          onChange={setLineup}
+          onClose={onClose}
+        />
+      );
+    case 'keeper':
+    case 'plannedKeeper':
+      return (
+        <KeeperChoiceSheet
+          keeperRole={sheet.type}
+          lineup={lineup}
+          onSubmit={submitLineup}
+          onClose={onClose}
+        />
+      );
+    case 'player':
+      return (
+        <LineupPlayerSheet
+          player={sheet.player}
+          lineup={lineup}
+          hasKeeper={getSport(team.sport).hasKeeper}
+          startingReason={getStartingReason(season, sheet.player.id)}
+          onSubmit={submitLineup}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui';
+import type { GameConfig } from '@/game-state';
+
+import { isMissingBreaks } from '../config/config-errors';
+import type { PlanDescription } from '../config/use-plan-previews';
+import { MAX_AVAILABLE_PLAYERS, type LineupError } from '../lineup/issues';
+
+const REMEDY_BY_LINEUP_ERROR: Record<LineupError['type'], string> = {
+  nobodyAvailable: 'Choose who is here in the next step.',
+  tooManyPlayers: `Choose up to ${MAX_AVAILABLE_PLAYERS} players in the next step.`,
+  fieldNotFull: 'Fill the field in the next step.',
+  noRotatingFieldPlayer: 'Everyone on the field stays on. Put more players on the field.',
+};
+
+type Props = {
+  config: GameConfig;
+  lineupError: LineupError | undefined;
+  description: PlanDescription | undefined;
+};
+
+export function PlanPreviewNotice({ config, lineupError, description }: Props): ReactElement {
+  if (isMissingBreaks(config)) {
+    return (
+      <Notice
+        tone="danger"
+        title="This game has no breaks"
+        message="Choose Half or Quarters above, so that subs have a break to come on at."
+      />
+    );
+  }
+  if (lineupError) {
+    return (
+      <Notice
+        tone="warning"
+        title="No plan yet"
+        message={REMEDY_BY_LINEUP_ERROR[lineupError.type]}
+      />
+    );
+  }
+  if (!description) {
+    return (
+      <Notice tone="neutral" icon="time" title="Planning…" message="Sharing out the minutes" />
+    );
+  }
+  return (
+    <Notice
+      tone={description.tone}
+      title={description.scheduleText}
+      message={description.resultText}
+    />
+  );
+}

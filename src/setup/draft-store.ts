@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { useGameStore } from '@/game';
+import { gameSchema, hasKickedOff } from '@/game-state';
+import { MS_PER_SEC } from '@/lib';
+import { createPersistedStore } from '@/storage';
+
+import { savedLineupSchema } from './lineup/saved-lineup';
+
+const SEC_PER_DAY = 86_400;
+
+/** Long enough to prepare midweek, and short enough that last week's absences are forgotten. */
+const MAX_DRAFT_AGE_MS = 6 * SEC_PER_DAY * MS_PER_SEC;
+
+const storedDraftSchema = z.object({
+  teamId: z.string(),
+  updatedAtMs: z.number(),
+  lineup: savedLineupSchema.optional(),
+  /** A plan with manual edits. It applies while the lineup and the setup match inputKey. */
+  editedPlan: z.object({ inputKey: z.string(), game: gameSchema }).optional(),
+});
+
+type StoredDraft = z.infer<typeof storedDraftSchema>;
+
+/** The user's changes to each team's next game. A team without a draft gets the proposal. */
+export const useDraftStore = createPersistedStore(
+  {
+    key: 'gameDrafts',
+    label: 'your next lineup',
+    schema: z.object({ drafts: z.array(storedDraftSchema) }),
+  },
+  { drafts: [] },
+);
+
+export function useStoredDraft(teamId: string): StoredDraft | undefined {
+  return useDraftStore(({ drafts }) => drafts.find((draft) => draft.teamId === teamId));
+}
+
+export function updateDraft(
+  teamId: string,
+  changes: Pick<StoredDraft, 'lineup' | 'editedPlan'>,
+): void {
+  const { drafts } = useDraftStore.getState();
+  const currentDraft = drafts.find((draft) => draft.teamId === teamId);
+  const otherDrafts = drafts.filter((draft) => draft !== currentDraft);
+  const nextDraft = { ...currentDraft, ...changes, teamId, updatedAtMs: Date.now() };
+  useDraftStore.setState({ drafts: [...otherDrafts, nextDraft] });
+}
+
+function discardDrafts(shouldDiscard: (draft: StoredDraft) => boolean): void {
+  const { drafts } = useDraftStore.getState();
+  if (!drafts.some(shouldDiscard)) return;
+  useDraftStore.setState({ drafts: drafts.filter((draft) => !shouldDiscard(draft)) });
+}
+
+export function discardExpiredDrafts(): void {
+  discardDrafts((draft) => Date.now() - draft.updatedAtMs > MAX_DRAFT_AGE_MS);
+}
+
+// A draft lasts until kick-off, so that a lineup can still be corrected after "Start game".
+useGameStore.subscribe(({ game }, { game: previousGame }) => {
+  if (game && previousGame && hasKickedOff(game) && !hasKickedOff(previousGame)) {
+    discardDrafts((draft) => draft.teamId === game.teamId);
+  }
+});
