@@ -1,5 +1,4 @@
 import { isPlayOver } from './periods';
-import { settleKeeperChoice } from './planned-keeper';
 import { recalculatePlan } from './recalculation';
 import { runTransition } from './resolve';
 import { skipOverdueRotations } from './rotation-records';
@@ -20,7 +19,7 @@ export function runLineupAction(
   return runTransition(game, nowMs, (current) => {
     if (isPlayOver(current)) return current;
 
-    const change = createChange(settleKeeperChoice(skipOverdueRotations(current)));
+    const change = createChange(skipOverdueRotations(current));
     if (!change) return current;
     return pushUndoEntry(current, recalculatePlan(change.game), change.action, nowMs);
   });

@@ -3,7 +3,11 @@ import { clamp } from '@/lib';
 import { getCurrentSec } from './clock';
 import { appendEvents, createRotationEvents, getLastEventSec } from './events';
 import { isSecondHalf } from './periods';
-import { getPendingKeeperSwap, recordPlannedKeeperSwap } from './planned-keeper';
+import {
+  getPendingKeeperSwap,
+  recordPlannedKeeperSwap,
+  settleKeeperChoice,
+} from './planned-keeper';
 import { getPlannedRotations, isRotationOverdue } from './rotations';
 import type { Game, Rotation } from './schema';
 
@@ -47,7 +51,8 @@ export function recordSkip(game: Game, rotation: Rotation): Game {
   return replaceRotation(game, { ...rotation, status: 'skipped' });
 }
 
-/** Returns the same game if no row is overdue. */
+/** Also records a planned keeper swap that was waiting for the overdue rows. */
 export function skipOverdueRotations(game: Game): Game {
-  return game.rotations.filter((row) => isRotationOverdue(game, row)).reduce(recordSkip, game);
+  const overdueRotations = game.rotations.filter((row) => isRotationOverdue(game, row));
+  return settleKeeperChoice(overdueRotations.reduce(recordSkip, game));
 }

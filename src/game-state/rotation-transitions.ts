@@ -88,7 +88,8 @@ export function catchUpRotations(game: Game, doneCount: number, nowMs: number): 
       needsRecalculation ||= isOffSchedule(next, rotation, atSec);
       next = recordCompletion(next, rotation, atSec);
     }
-    if (needsRecalculation) next = recalculatePlan(skipOverdueRotations(next));
+    next = skipOverdueRotations(next);
+    if (needsRecalculation) next = recalculatePlan(next);
     return pushUndoEntry(current, next, { type: 'catchUp' }, nowMs);
   });
 }
