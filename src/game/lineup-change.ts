@@ -63,3 +63,9 @@ export function applyLineupChange(transition: GameTransition, title: string): bo
   showToast({ title, message, action: getToastAction(change) });
   return true;
 }
+
+/** Like applyLineupChange, for a transition that adds no undo entry. */
+export function applyChangeWithoutUndo(transition: GameTransition, title: string): void {
+  const change = applyTransition(transition);
+  if (change) showToast({ title, message: formatGameChange(change.before, change.after) });
+}

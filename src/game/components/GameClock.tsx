@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Numeral } from '@/components/ui';
+import {
+  adjustClock,
+  canAdjustClock,
+  CLOCK_STEP_SEC,
+  formatClock,
+  type Game,
+  isFastForwarding,
+  isRehearsal,
+} from '@/game-state';
+import { formatDuration } from '@/lib';
+import { useHapticFeedback } from '@/preferences';
+import type { ColorToken } from '@/theme';
+
+import { updateGame } from '../game-store';
+import { useLayoutMetrics } from '../layout-metrics';
+import type { LiveGame } from '../use-live-game';
+
+const REGULAR_CLOCK_SIZE = 100;
+const COMPACT_CLOCK_SIZE = 74;
+/** Both step buttons and their gaps. */
+const STEP_BUTTONS_WIDTH = 116;
+const CHARACTER_WIDTH_EM = 0.46;
+
+function getClockColor(game: Game): ColorToken {
+  if (isFastForwarding(game) || isRehearsal(game)) return 'accent';
+  return game.state === 'paused' ? 'on-scoreboard-secondary' : 'on-scoreboard';
+}
+
+function StepButton({ game, deltaSec }: { game: Game; deltaSec: number }): ReactElement {
+  const playHaptic = useHapticFeedback();
+  const isEnabled = canAdjustClock(game, deltaSec);
+
+  function stepClock(): void {
+    updateGame((current, nowMs) => adjustClock(current, deltaSec, nowMs));
+    playHaptic('selection');
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${deltaSec < 0 ? 'Rewind' : 'Forward'} ${CLOCK_STEP_SEC} seconds`}
+      disabled={!isEnabled}
+      onPress={stepClock}
+      className={`h-[52px] w-[52px] items-center justify-center rounded-full bg-scoreboard-control active:opacity-60 ${isEnabled ? '' : 'opacity-40'}`}
+    >
+      <Numeral allowFontScaling={false} size={19} color="on-scoreboard">
+        {`${deltaSec < 0 ? '−' : '+'}${CLOCK_STEP_SEC}s`}
+      </Numeral>
+    </Pressable>
+  );
+}
+
+export function GameClock({ game, nowMs }: LiveGame): ReactElement {
+  const { contentWidth, isCompact } = useLayoutMetrics();
+  const clockText = formatClock(game, nowMs);
+
+  // The size fits the longest reading of the game, so that it never changes during play.
+  const maxTextWidthEm = formatDuration(game.config.lengthSec).length * CHARACTER_WIDTH_EM;
+  const fittingSize = Math.floor((contentWidth - STEP_BUTTONS_WIDTH) / maxTextWidthEm);
+  const size = Math.min(fittingSize, isCompact ? COMPACT_CLOCK_SIZE : REGULAR_CLOCK_SIZE);
+
+  return (
+    <View className="-mb-1 flex-row items-center justify-between">
+      <StepButton game={game} deltaSec={-CLOCK_STEP_SEC} />
+      <Numeral
+        role="timer"
+        aria-label={`Game clock ${clockText}`}
+        size={size}
+        color={getClockColor(game)}
+      >
+        {clockText}
+      </Numeral>
+      <StepButton game={game} deltaSec={CLOCK_STEP_SEC} />
+    </View>
+  );
+}

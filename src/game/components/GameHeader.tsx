@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { IconButton, ScreenHeader } from '@/components/ui';
+
+import type { GameController } from '../use-game-controller';
+import { GameClock } from './GameClock';
+import { GameProgress } from './GameProgress';
+import { GameStatus } from './GameStatus';
+
+type Props = { controller: GameController };
+
+export function GameHeader({ controller: { game, nowMs, openSheet } }: Props): ReactElement {
+  return (
+    <>
+      <ScreenHeader
+        title={game.teamName}
+        subtitle={<GameStatus game={game} nowMs={nowMs} />}
+        trailing={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Game menu"
+            onPress={() => openSheet({ type: 'menu' })}
+          />
+        }
+      />
+      <GameClock game={game} nowMs={nowMs} />
+      <GameProgress game={game} nowMs={nowMs} />
+    </>
+  );
+}

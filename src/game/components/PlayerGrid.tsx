@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { estimateMaxNameWidth } from '@/components/player-names';
+import { SectionHeader } from '@/components/ui';
+import {
+  getNextRotation,
+  getPlayer,
+  getPlayerStats,
+  getTeamTargetSec,
+  type PlayerGameStat,
+  type Rotation,
+} from '@/game-state';
+import { clamp, formatDuration } from '@/lib';
+
+import { useLayoutMetrics } from '../layout-metrics';
+import type { GameController } from '../use-game-controller';
+import type { Direction } from './direction-styles';
+import { PlayerTile } from './PlayerTile';
+
+/** Reanimated skips it when the system asks for reduced motion. */
+const MOVE_TRANSITION = LinearTransition.duration(320);
+const NAME_FONT_SIZE = 13;
+const TIME_CHARACTER_WIDTH = 9;
+/** The shirt, the paddings and the gap between tiles. */
+const TILE_INSET = 58;
+
+const SECTIONS = [
+  { position: 'field', title: 'Field' },
+  { position: 'bench', title: 'Bench' },
+  { position: 'unavailable', title: 'Not playing' },
+] as const;
+
+function getDirection(rotation: Rotation | undefined, playerId: string): Direction | undefined {
+  if (rotation?.offIds.includes(playerId)) return 'off';
+  return rotation?.onIds.includes(playerId) ? 'on' : undefined;
+}
+
+type Props = { controller: GameController };
+
+export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): ReactElement {
+  const { contentWidth, fontScale } = useLayoutMetrics();
+  const nextRotation = getNextRotation(game, nowMs)?.rotation;
+  const stats = getPlayerStats(game, nowMs);
+  stats.sort((a, b) => Number(a.player.nonRotating) - Number(b.player.nonRotating));
+
+  const nameWidth = estimateMaxNameWidth(game.players, NAME_FONT_SIZE);
+  const timeWidth = formatDuration(game.config.lengthSec).length * TIME_CHARACTER_WIDTH;
+  const minTileWidth = TILE_INSET + Math.max(nameWidth, timeWidth) * fontScale;
+  const columnCount = clamp(Math.floor(contentWidth / minTileWidth), 2, 4);
+
+  function renderTile(stat: PlayerGameStat): ReactElement {
+    const playerId = stat.player.id;
+    return (
+      <Animated.View
+        key={playerId}
+        layout={MOVE_TRANSITION}
+        style={{ width: `${100 / columnCount}%`, padding: 4 }}
+      >
+        <PlayerTile
+          stat={stat}
+          snapshot={getPlayer(game, playerId)}
+          direction={getDirection(nextRotation, playerId)}
+          onPress={() => openSheet({ type: 'player', playerId })}
+        />
+      </Animated.View>
+    );
+  }
+
+  function renderSection({ position, title }: (typeof SECTIONS)[number]): ReactElement[] {
+    const sectionStats = stats.filter(({ player }) => player.position === position);
+    if (sectionStats.length === 0) return [];
+
+    const target = `Target ${formatDuration(getTeamTargetSec(game))}`;
+    const header = (
+      <Animated.View key={`header:${position}`} layout={MOVE_TRANSITION} style={{ width: '100%' }}>
+        <View className="-mb-1 px-1">
+          <SectionHeader
+            title={`${title} · ${sectionStats.length}`}
+            detail={position === 'field' ? target : undefined}
+          />
+        </View>
+      </Animated.View>
+    );
+    return [header, ...sectionStats.map(renderTile)];
+  }
+
+  // One parent for all sections keeps a tile mounted, and so animated, when it changes section.
+  return <View className="-mx-1 flex-row flex-wrap">{SECTIONS.flatMap(renderSection)}</View>;
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText, Icon, type IconName, Numeral, Shirt } from '@/components/ui';
+import type { GamePlayer, LineupPlayer, PlayerGameStat } from '@/game-state';
+import { formatDuration } from '@/lib';
+import type { ColorToken } from '@/theme';
+
+import { formatPlayerPosition, getShirtVariant } from '../player-text';
+import { type Direction, STYLE_BY_DIRECTION } from './direction-styles';
+
+type Marker = { icon: IconName; color: ColorToken };
+
+function getMarker(player: LineupPlayer, direction: Direction | undefined): Marker | undefined {
+  if (direction) return STYLE_BY_DIRECTION[direction];
+  return player.nonRotating ? { icon: 'lock-closed', color: 'secondary' } : undefined;
+}
+
+type Props = {
+  stat: PlayerGameStat;
+  /** The entry of game.players. Its identity is stable, so a tick does not redraw the shirt. */
+  snapshot: GamePlayer;
+  /** The player's part in the next rotation. */
+  direction: Direction | undefined;
+  onPress: () => void;
+};
+
+export function PlayerTile({ stat, snapshot, direction, onPress }: Props): ReactElement {
+  const { player, playedSec, targetSec } = stat;
+  const shirtVariant = getShirtVariant(player);
+  const marker = getMarker(player, direction);
+  const position = formatPlayerPosition(player);
+  const playedTime = formatDuration(playedSec);
+  const playedPercent = Math.min(100, (100 * playedSec) / Math.max(1, targetSec));
+  const label = `${player.name}, ${position.toLowerCase()}, played ${playedTime}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={direction ? `${label}, ${direction} next` : label}
+      onPress={onPress}
+      className="grow rounded-tile border border-border bg-card px-2 pb-0.5 pt-1 active:opacity-70"
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Shirt player={snapshot} variant={shirtVariant} size={30} />
+        <View className="flex-1">
+          <AppText variant="captionStrong" numberOfLines={1}>
+            {player.name}
+          </AppText>
+          <Numeral size={19} numberOfLines={1} className="-mt-0.5">
+            {playedTime}
+          </Numeral>
+        </View>
+      </View>
+      {player.position === 'unavailable' ? (
+        <AppText
+          variant="badge"
+          color={player.outReason === 'injured' ? 'danger' : 'secondary'}
+          className="pb-0.5"
+        >
+          {position}
+        </AppText>
+      ) : (
+        <View className="h-4 flex-row items-center gap-1">
+          <View className="h-1 flex-1 overflow-hidden rounded-full bg-muted">
+            <View
+              className={`h-full rounded-full ${shirtVariant === 'keeper' ? 'bg-accent' : 'bg-brand-fill'}`}
+              style={{ width: `${playedPercent}%` }}
+            />
+          </View>
+          <View className="w-3.5">
+            {marker && <Icon name={marker.icon} size={14} color={marker.color} />}
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useThemeColors } from '@/theme';
+
+const HALO_WIDTH = 6;
+const CARD_RADIUS = 22;
+const MAX_OPACITY = 0.45;
+const MIN_OPACITY = 0.05;
+const FADE_DURATION_MS = 700;
+
+/** A gold glow around its parent card. With reduced motion it does not pulse. */
+export function PulsingHalo(): ReactElement {
+  const colors = useThemeColors();
+  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(MAX_OPACITY);
+
+  useEffect(() => {
+    if (isMotionReduced) return;
+    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: FADE_DURATION_MS }), -1, true));
+    return () => cancelAnimation(opacity);
+  }, [isMotionReduced, opacity]);
+
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[styles.halo, { backgroundColor: colors.accent }, animatedStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  halo: { position: 'absolute', inset: -HALO_WIDTH, borderRadius: CARD_RADIUS + HALO_WIDTH },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { estimateMaxNameWidth } from '@/components/player-names';
+import { AppText, Icon, Numeral } from '@/components/ui';
+import type { RotationPair } from '@/game-state';
+import { clamp } from '@/lib';
+
+import { useLayoutMetrics } from '../layout-metrics';
+import { DIRECTIONS, STYLE_BY_DIRECTION } from './direction-styles';
+import { RotationSide } from './RotationSide';
+
+const MIN_NAME_SIZE = 15;
+const MAX_NAME_SIZE = 19;
+const LINE_HEIGHT_EM = 1.5;
+/** The height that the rows may take before the card would reach the footer. */
+const REGULAR_ROWS_HEIGHT = 230;
+const COMPACT_ROWS_HEIGHT = 180;
+/** The paddings and the shirt number of one side. */
+const SIDE_INSET = 62;
+
+type Props = { pairs: readonly RotationPair[]; isEditable: boolean };
+
+/** Who comes off and who goes on, with each pair on one line. */
+export function RotationPairs({ pairs, isEditable }: Props): ReactElement {
+  const { contentWidth, isCompact, fontScale } = useLayoutMetrics();
+  const players = pairs.flatMap(({ off, on }) => [off, on]);
+  const hasNumbers = players.some(({ number }) => number !== undefined);
+
+  // The system text size is applied here, so that it gives way when the pairs would not fit.
+  const rowsHeight = isCompact ? COMPACT_ROWS_HEIGHT : REGULAR_ROWS_HEIGHT;
+  const sizeForHeight = rowsHeight / pairs.length / LINE_HEIGHT_EM;
+  const sizeForWidth = (contentWidth / 2 - SIDE_INSET) / estimateMaxNameWidth(players, 1);
+  const preferredSize = clamp(sizeForWidth, MIN_NAME_SIZE * fontScale, MAX_NAME_SIZE * fontScale);
+  const fontSize = Math.floor(Math.max(MIN_NAME_SIZE, Math.min(preferredSize, sizeForHeight)));
+
+  return (
+    <View className="flex-row gap-2">
+      {DIRECTIONS.map((direction) => {
+        const { color } = STYLE_BY_DIRECTION[direction];
+        const editIcon = isEditable && <Icon name="pencil" size={13} color={color} />;
+        return (
+          <RotationSide key={direction} direction={direction} trailing={editIcon}>
+            {pairs.map(({ [direction]: player }) => (
+              <View key={player.id} className="flex-row items-center">
+                {hasNumbers && (
+                  <Numeral
+                    allowFontScaling={false}
+                    size={fontSize + 2}
+                    color={color}
+                    style={{ width: fontSize * 1.45 }}
+                  >
+                    {player.number}
+                  </Numeral>
+                )}
+                <AppText
+                  allowFontScaling={false}
+                  variant="heading"
+                  numberOfLines={1}
+                  className="flex-1"
+                  style={{ fontSize, lineHeight: Math.floor(fontSize * LINE_HEIGHT_EM) }}
+                >
+                  {player.name}
+                </AppText>
+              </View>
+            ))}
+          </RotationSide>
+        );
+      })}
+    </View>
+  );
+}

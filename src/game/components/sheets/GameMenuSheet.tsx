@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+
+import { ListCard, ListRow, Sheet } from '@/components/ui';
+import { getNextRotation, hasKickedOff, isPeriodInProgress, isRehearsal } from '@/game-state';
+import { useAppNavigation } from '@/navigation';
+
+import { openRotationSheet, requestEndGame } from '../../game-commands';
+import { type GameAction, useGameActions } from '../../use-game-actions';
+import type { GameController } from '../../use-game-controller';
+
+type Props = { controller: GameController };
+
+export function GameMenuSheet({ controller }: Props): ReactElement {
+  const { game, nowMs, openSheet, closeSheet } = controller;
+  const navigation = useAppNavigation();
+  const { undo, endRehearsal } = useGameActions(controller);
+  const next = getNextRotation(game, nowMs);
+
+  function openScreen(routeName: 'GamePlan' | 'BenchDisplay'): void {
+    closeSheet();
+    navigation.navigate(routeName);
+  }
+
+  function runAction(action: GameAction): void {
+    closeSheet();
+    action.onPress();
+  }
+
+  return (
+    <Sheet title="Game menu" onClose={closeSheet}>
+      <ListCard>
+        <ListRow icon="list" title="View plan" onPress={() => openScreen('GamePlan')} />
+        <ListRow
+          icon="expand"
+          title="Bench display"
+          subtitle="Big enough to read from the field"
+          accessibilityLabel="Bench display"
+          onPress={() => openScreen('BenchDisplay')}
+        />
+        {next && (
+          <ListRow
+            icon="pencil"
+            title="Change the next subs"
+            onPress={() => openRotationSheet(controller, next)}
+          />
+        )}
+        {!undo.disabled && (
+          <ListRow
+            icon={undo.icon}
+            title={undo.label}
+            showChevron={false}
+            onPress={() => runAction(undo)}
+          />
+        )}
+      </ListCard>
+      <ListCard>
+        {!isRehearsal(game) && (
+          <ListRow icon="time" title="Set clock" onPress={() => openSheet({ type: 'setClock' })} />
+        )}
+        {isPeriodInProgress(game) && game.config.breaks !== 'none' && (
+          <ListRow
+            icon="play-skip-forward"
+            title="End period now"
+            onPress={() => openSheet({ type: 'endPeriod' })}
+          />
+        )}
+        {isRehearsal(game) && (
+          <ListRow
+            icon={endRehearsal.icon}
+            title={endRehearsal.label}
+            showChevron={false}
+            onPress={() => runAction(endRehearsal)}
+          />
+        )}
+        {hasKickedOff(game) ? (
+          <ListRow
+            icon="flag"
+            color="danger"
+            title="End game"
+            onPress={() => requestEndGame(controller)}
+          />
+        ) : (
+          <ListRow
+            icon="trash"
+            color="danger"
+            title="Cancel game"
+            onPress={() => openSheet({ type: 'cancelGame' })}
+          />
+        )}
+      </ListCard>
+    </Sheet>
+  );
+}

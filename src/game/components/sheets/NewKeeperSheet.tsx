@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/ui';
+import { getPlayer, type OutReason } from '@/game-state';
+
+import { changeKeeper, removePlayer } from '../../game-commands';
+import { formatExitTitle } from '../../player-text';
+import type { GameController } from '../../use-game-controller';
+import { KeeperPicker } from './KeeperPicker';
+
+type Props = { controller: GameController; keeperId: string; outReason?: OutReason };
+
+export function NewKeeperSheet({ controller, keeperId, outReason }: Props): ReactElement {
+  const { game, nowMs, closeSheet } = controller;
+  const { name } = getPlayer(game, keeperId);
+  const reasonText = outReason ? formatExitTitle(name, outReason) : `${name} joins the rotation`;
+
+  function selectKeeper(newKeeperId: string): void {
+    if (outReason) removePlayer(controller, { playerId: keeperId, reason: outReason, newKeeperId });
+    else changeKeeper(controller, keeperId, newKeeperId);
+  }
+
+  return (
+    <Sheet
+      title="Who goes in goal?"
+      subtitle={`${reasonText}. Tap the new keeper.`}
+      onClose={closeSheet}
+    >
+      <KeeperPicker game={game} nowMs={nowMs} onSelect={selectKeeper} />
+    </Sheet>
+  );
+}

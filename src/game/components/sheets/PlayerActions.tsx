@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import {
+  getKeeperCandidates,
+  getKeeperId,
+  getLineup,
+  type LineupPlayer,
+  markPlayerAvailable,
+  type OutReason,
+} from '@/game-state';
+
+import { changeKeeper, removePlayer } from '../../game-commands';
+import type { GameController } from '../../use-game-controller';
+
+type Props = { controller: GameController; player: LineupPlayer };
+
+function ReturnButton({ controller, player }: Props): ReactElement {
+  const label = player.outReason ? `${player.name} is back` : `${player.name} has arrived`;
+
+  function addPlayer(): void {
+    controller.applyChangeAfterCatchUp(
+      (game, nowMs) => markPlayerAvailable(game, player.id, nowMs),
+      label,
+    );
+  }
+
+  return <Button label={label} icon="person-add" onPress={addPlayer} />;
+}
+
+function SwapButtons({ controller, player }: Props): ReactElement | null {
+  const { game, openSheet, runAfterCatchUp } = controller;
+  const isOnField = player.position === 'field';
+  const canSubstitute = !isOnField || getLineup(game).bench.length > 0;
+  const keeperId = getKeeperId(game);
+  if (!canSubstitute && keeperId === undefined) return null;
+
+  return (
+    <View className="flex-row gap-2.5">
+      {canSubstitute && (
+        <Button
+          label={isOnField ? 'Sub off now' : 'Sub on now'}
+          icon="swap-vertical"
+          onPress={() =>
+            runAfterCatchUp(() => openSheet({ type: 'substitute', playerId: player.id }))
+          }
+          className="flex-1"
+        />
+      )}
+      {keeperId !== undefined && (
+        <Button
+          label="Put in goal"
+          icon="hand-left"
+          variant="secondary"
+          onPress={() => changeKeeper(controller, keeperId, player.id)}
+          className="flex-1"
+        />
+      )}
+    </View>
+  );
+}
+
+export function PlayerActions({ controller, player }: Props): ReactElement {
+  const { game, nowMs, openSheet, runAfterCatchUp } = controller;
+  if (player.position === 'unavailable')
+    return <ReturnButton controller={controller} player={player} />;
+
+  const isKeeper = player.position === 'field' && player.nonRotating;
+  const canChooseKeeper = isKeeper && getKeeperCandidates(game, nowMs).length > 0;
+
+  function chooseKeeper(outReason?: OutReason): void {
+    runAfterCatchUp(() => openSheet({ type: 'newKeeper', keeperId: player.id, outReason }));
+  }
+
+  function markOut(reason: OutReason): void {
+    if (canChooseKeeper) chooseKeeper(reason);
+    else removePlayer(controller, { playerId: player.id, reason });
+  }
+
+  return (
+    <>
+      {canChooseKeeper && (
+        <Button label="Swap the keeper" icon="hand-left" onPress={() => chooseKeeper()} />
+      )}
+      {!isKeeper && <SwapButtons controller={controller} player={player} />}
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Injured"
+          icon="medkit"
+          variant="danger"
+          onPress={() => markOut('injured')}
+          className="flex-1"
+        />
+        <Button
+          label="Left early"
+          icon="exit"
+          variant="secondary"
+          onPress={() => markOut('left')}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

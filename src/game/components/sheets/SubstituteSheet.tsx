@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/ui';
+import { getLineup, getPlayer, substitutePlayer } from '@/game-state';
+
+import type { GameController } from '../../use-game-controller';
+import { CandidatePicker } from './CandidatePicker';
+
+type Props = { controller: GameController; playerId: string };
+
+/** An unplanned sub of playerId with a player from the other list. */
+export function SubstituteSheet({ controller, playerId }: Props): ReactElement {
+  const { game, nowMs, closeSheet, applyChangeAfterCatchUp } = controller;
+  const { name } = getPlayer(game, playerId);
+  const { field, bench } = getLineup(game);
+  const isOnField = field.some(({ id }) => id === playerId);
+
+  function selectPartner(partnerId: string): void {
+    const substitution = isOnField
+      ? { offId: playerId, onId: partnerId }
+      : { offId: partnerId, onId: playerId };
+    applyChangeAfterCatchUp(
+      (current, currentMs) => substitutePlayer(current, substitution, currentMs),
+      'Sub made',
+    );
+  }
+
+  return (
+    <Sheet
+      title={isOnField ? `Who goes on for ${name}?` : `Who comes off for ${name}?`}
+      subtitle="They swap now, and the plan is updated."
+      onClose={closeSheet}
+    >
+      <CandidatePicker
+        game={game}
+        nowMs={nowMs}
+        candidates={isOnField ? bench : field.filter(({ nonRotating }) => !nonRotating)}
+        direction={isOnField ? 'on' : 'off'}
+        onSelect={selectPartner}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ShirtVariant } from '@/components/ui';
+import {
+  formatGameTime,
+  type Game,
+  getElapsedSec,
+  type LineupPlayer,
+  type OutReason,
+  type PlayerGameStat,
+} from '@/game-state';
+import { formatDuration } from '@/lib';
+
+export function getShirtVariant({ position, nonRotating }: LineupPlayer): ShirtVariant {
+  if (position !== 'field') return 'bench';
+  return nonRotating ? 'keeper' : 'field';
+}
+
+export function formatPlayerPosition({ position, nonRotating, outReason }: LineupPlayer): string {
+  if (position === 'field') return nonRotating ? 'In goal' : 'On the field';
+  if (position === 'bench') return 'On the bench';
+  if (outReason === undefined) return 'Not here';
+  return outReason === 'injured' ? 'Injured' : 'Left early';
+}
+
+export function formatExitTitle(name: string, reason: OutReason): string {
+  return reason === 'injured' ? `${name} is injured` : `${name} has left`;
+}
+
+/** Returns when an available player is next on or off, such as "Off at 15:00, in 2:40". */
+export function formatNextChange(game: Game, stat: PlayerGameStat, nowMs: number): string {
+  const { player, nextChange } = stat;
+  if (!nextChange) return player.position === 'field' ? 'On until the end' : 'Not planned to go on';
+
+  const direction = nextChange.direction === 'on' ? 'On' : 'Off';
+  const waitSec = nextChange.atSec - Math.floor(getElapsedSec(game, nowMs));
+  if (waitSec <= 0) return `Due ${nextChange.direction} now`;
+  return `${direction} at ${formatGameTime(game, nextChange.atSec)}, in ${formatDuration(waitSec)}`;
+}
