@@ -5,8 +5,8 @@ import { parseInteger } from '../lib';
 
 const MAX_TEAM_NAME_LENGTH = 40;
 const MAX_SPORT_LENGTH = 30;
-const MAX_PLAYER_NAME_LENGTH = 30;
-const MAX_SHIRT_NUMBER = 99;
+export const MAX_PLAYER_NAME_LENGTH = 30;
+export const MAX_SHIRT_NUMBER = 99;
 
 /** Format and control characters, except whitespace and the joiners that some scripts spell with. */
 const INVISIBLE_CHARACTERS = /(?![\t-\r\u200C\u200D])[\p{Cf}\p{Cc}]/gu;
@@ -38,7 +38,7 @@ export const teamDetailsSchema = z.object({
 export const playerNameSchema = createTextSchema(MAX_PLAYER_NAME_LENGTH).min(1, 'Enter a name.');
 
 const shirtNumberSchema = z
-  .int(`Use a shirt number from 0 to ${MAX_SHIRT_NUMBER}.`)
+  .int(`Use 0–${MAX_SHIRT_NUMBER}.`)
   .min(0)
   .max(MAX_SHIRT_NUMBER)
   .optional();

@@ -1,0 +1,27 @@
+import type { FreeRow } from './free-row';
+
+/** "Ava 4, Noah 7" and "Ava, Noah and Mia" are lists whatever the other rows contain. */
+function isEvidentList({ nameCells }: FreeRow): boolean {
+  return (
+    nameCells.every((cell) => /\d/.test(cell)) || /(?:^| )(?:and|&) /i.test(nameCells.at(-1) ?? '')
+  );
+}
+
+/**
+ * Whether the name cells of row may be columns of one player instead of separate players.
+ * "Ava, Noah" alone is a list. Among more rows of the same shape it may be "Smith, Ava".
+ */
+export function isAmbiguousRow(row: FreeRow, allRows: readonly FreeRow[]): boolean {
+  const nameCount = row.nameCells.length;
+  if (nameCount < 2) return false;
+  if (row.numberCells.length > 0 || row.hasDetailCells) return true;
+  if (isEvidentList(row)) return false;
+
+  const sameShapeCount = allRows.filter((other) => other.nameCells.length === nameCount).length;
+  // A person types a space after a comma, and a spreadsheet does not.
+  const isTyped = /[,;] /.test(row.text);
+  if (!isTyped) return sameShapeCount > 1;
+
+  const hasLongerList = allRows.some((other) => other.nameCells.length > 2);
+  return !hasLongerList && sameShapeCount > 1;
+}

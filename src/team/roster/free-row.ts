@@ -1,0 +1,53 @@
+import { splitCells } from './cells';
+import { hasLetter, isNumberCell, removeContactDetails, removeDecorations } from './entry';
+import { removeListMarker } from './list-markers';
+import {
+  NON_PLAYER_TEXT,
+  PLACEHOLDER_TEXT,
+  ROLE_TEXT,
+  TITLE_TEXT,
+  YES_OR_NO_TEXT,
+} from './vocabulary';
+
+const DATE = /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}$/;
+const INTRODUCTION = /^([^\t,;.:]*): (?=\S)/;
+
+/** A row without a header, reduced to the cells that may be names or shirt numbers. */
+export type FreeRow = {
+  text: string;
+  nameCells: string[];
+  numberCells: string[];
+  /** Whether the row also has a cell such as a position or a phone number. */
+  hasDetailCells: boolean;
+};
+
+function isDetailCell(cell: string): boolean {
+  const isContactDetail = removeContactDetails(cell) === '';
+  return isContactDetail || [ROLE_TEXT, YES_OR_NO_TEXT, DATE].some((pattern) => pattern.test(cell));
+}
+
+function isTextCell(cell: string): boolean {
+  return hasLetter(cell) && !isNumberCell(cell);
+}
+
+/** Turns "Team for Saturday: Ava, Noah" into "Ava, Noah". */
+function removeIntroduction(text: string): string {
+  const label = INTRODUCTION.exec(text)?.[1] ?? '';
+  const introducesPlayers = TITLE_TEXT.test(label) && !NON_PLAYER_TEXT.test(label);
+  return introducesPlayers ? text.replace(INTRODUCTION, '') : text;
+}
+
+export function readFreeRow(text: string): FreeRow {
+  const allCells = splitCells(removeIntroduction(text.trim()));
+  const cells = allCells.filter((cell) => !PLACEHOLDER_TEXT.test(removeDecorations(cell)));
+
+  // A position is the name when the row has no other, as in "Wing, 7".
+  const nonDetailCells = cells.filter((cell) => !isDetailCell(cell));
+  const playerCells = nonDetailCells.some(isTextCell) ? nonDetailCells : cells;
+  return {
+    text,
+    nameCells: playerCells.filter(isTextCell).map(removeListMarker),
+    numberCells: playerCells.filter((cell) => !isTextCell(cell)),
+    hasDetailCells: playerCells.length < cells.length,
+  };
+}

@@ -1,0 +1,74 @@
+import { removeInvisibleCharacters } from '../input-rules';
+import {
+  convertNumberingToShirtNumber,
+  isNumberingSequential,
+  removeListMarker,
+} from './list-markers';
+import type { RosterLine } from './types';
+
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]/g;
+const NON_ASCII_SPACE = /[\u00A0\u2000-\u200A\u202F\u205F\u3000]/g;
+const KEYCAP_NUMBER = /(?:\d\uFE0F?\u20E3)+/g;
+const CIRCLED_NUMBER = /[①-⑳]/g;
+
+/** WhatsApp adds "[9/1/27, 10:02] Jo: " when messages are copied, or "9/1/27, 10:02 - Jo: ". */
+const CHAT_PREFIX = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|[\d/.-]+,? \d+:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
+
+const UNCLOSED_QUOTED_CELL = /(?:^|[\t,;])"(?:[^"]|"")*$/;
+const QUOTED_CELL_END = /^(?:[^"]|"")*"(?:[\t,;]|$)/;
+
+/** A blank line, a horizontal rule, a row of empty cells or Excel's "sep=;" directive. */
+const LINE_WITHOUT_CONTENT = /^(?:sep=)?[\s,;|":=_*–—-]*$/;
+
+export function splitLines(text: string): string[] {
+  return text.trimEnd().split(LINE_BREAK);
+}
+
+function normalizeLine(text: string): string {
+  return removeInvisibleCharacters(text)
+    .normalize('NFC')
+    .replace(FULL_WIDTH_ASCII, (character) => character.normalize('NFKC'))
+    .replace(NON_ASCII_SPACE, ' ')
+    .replace(/^(\d+)、/, '$1.')
+    .replace(/[、،]/g, ',')
+    .replace(/؛/g, ';')
+    .replace(KEYCAP_NUMBER, (keycaps) => `${keycaps.replace(/\D/g, '')}.`)
+    .replace(CIRCLED_NUMBER, (character) => `${character.normalize('NFKC')}.`)
+    .replace(/ +/g, ' ')
+    .replace(CHAT_PREFIX, '');
+}
+
+/** A spreadsheet quotes a cell that contains a line break, so one row can span several lines. */
+function findRowEndIndex(texts: readonly string[], startIndex: number): number {
+  const firstText = texts[startIndex] ?? '';
+  const quoteCount = firstText.split('"').length - 1;
+  if (quoteCount % 2 === 0 || !UNCLOSED_QUOTED_CELL.test(firstText)) return startIndex;
+
+  const endIndex = texts.findIndex(
+    (text, index) => index > startIndex && QUOTED_CELL_END.test(text),
+  );
+  return Math.max(startIndex, endIndex);
+}
+
+/** Returns the lines that have content. */
+export function readLines(rawTexts: readonly string[]): RosterLine[] {
+  const texts = rawTexts.map(normalizeLine);
+  const replaceMarker = isNumberingSequential(texts)
+    ? removeListMarker
+    : convertNumberingToShirtNumber;
+
+  const lines: RosterLine[] = [];
+  let startIndex = 0;
+  while (startIndex < texts.length) {
+    const endIndex = findRowEndIndex(texts, startIndex);
+    const rowText = texts.slice(startIndex, endIndex + 1).join(' ');
+    if (!LINE_WITHOUT_CONTENT.test(rowText)) {
+      // A marker without a name is kept, so that the error can quote it.
+      const text = replaceMarker(rowText) || rowText;
+      lines.push({ lineNumber: startIndex + 1, text, hasListMarker: text !== rowText });
+    }
+    startIndex = endIndex + 1;
+  }
+  return lines;
+}

@@ -1,0 +1,51 @@
+import { isAmbiguousRow } from './ambiguity';
+import { parseEntry } from './entry';
+import { createErrorEntry } from './errors';
+import type { FreeRow } from './free-row';
+import { isProse } from './headings';
+import type { AmbiguousRowMode, Entry } from './types';
+
+const CONJUNCTION = /(?:^| )(?:and|\+) |&/i;
+
+/** Number cells pair with the names in order, as in "Ava, 4, Noah, 7". */
+function parseSeparatePlayers({ text, nameCells, numberCells }: FreeRow): Entry[] {
+  const names = nameCells
+    .flatMap((cell) => cell.split(CONJUNCTION))
+    .filter((name) => name.trim() !== '');
+  if (names.length === 1) return names.map((name) => parseEntry(name, numberCells));
+
+  const canPairNumbers = numberCells.length === 0 || numberCells.length === names.length;
+  if (!canPairNumbers) return [createErrorEntry('unpairedNumber', text)];
+
+  return names.map((name, index) => {
+    if (isProse(name)) return createErrorEntry('notPlayer', name);
+    const hasUnquotedComma = name.includes(',') && !text.includes(`"${name}"`);
+    if (hasUnquotedComma) return createErrorEntry('mixedDelimiters', name);
+    return parseEntry(name, numberCells.slice(index, index + 1));
+  });
+}
+
+/** allRows are the rows that share a list with row. Their shapes show whether it is a table. */
+export function parseFreeRow(
+  row: FreeRow,
+  allRows: readonly FreeRow[],
+  ambiguousRowMode: AmbiguousRowMode,
+): Entry[] {
+  const { text, nameCells, numberCells } = row;
+  const [firstNameCell] = nameCells;
+  if (firstNameCell === undefined) return [createErrorEntry('missingName', text)];
+  // The whole row is reported, because the "Jo" of "Thanks, Jo" is no player either.
+  if (isProse(firstNameCell)) return [createErrorEntry('notPlayer', text)];
+  if (!isAmbiguousRow(row, allRows)) return parseSeparatePlayers(row);
+
+  switch (ambiguousRowMode) {
+    case 'report':
+      return [createErrorEntry('ambiguousRow', text)];
+    case 'join':
+      return [parseEntry(nameCells.slice(0, 2).join(' '), numberCells)];
+    case 'firstCell':
+      return [parseEntry(firstNameCell, numberCells)];
+    case 'split':
+      return parseSeparatePlayers(row);
+  }
+}
