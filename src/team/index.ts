@@ -10,7 +10,6 @@ export {
   checkTeamAccess,
   deleteTeam,
   saveTeamConfig,
-  setDemoKeeper,
   setDemoSquadSize,
 } from './team-actions';
 export { getTeamConfig } from './team-config';

@@ -47,8 +47,3 @@ export function updatePlayer(
 export function deletePlayer(teamId: string, playerId: string): LimitResult {
   return patchPlayer(teamId, playerId, { active: false });
 }
-
-/** Reverts deletePlayer. The player counts toward the free limit like a new one. */
-export function restorePlayer(teamId: string, playerId: string): LimitResult {
-  return checkNewPlayers(teamId, 1) ?? patchPlayer(teamId, playerId, { active: true });
-}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { useLimitGuard } from '@/subscription';
+
+import { playerFormSchema } from '../input-rules';
+import { updatePlayer } from '../player-actions';
+import { getActivePlayers, type Player, type Team } from '../team';
+import { useForm } from '../use-form';
+import { DeletePlayerSheet } from './DeletePlayerSheet';
+import { PlayerFormSheet } from './PlayerFormSheet';
+
+type Props = { team: Team; player: Player; onClose: () => void };
+
+export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement {
+  const runGuarded = useLimitGuard();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useForm(playerFormSchema, {
+    name: player.name,
+    number: String(player.number ?? ''),
+    nonRotating: player.nonRotating,
+  });
+
+  function submitPlayer(): void {
+    const details = form.parseValues();
+    if (!details) return;
+
+    runGuarded(() => {
+      const limit = updatePlayer(team.id, player.id, details);
+      if (!limit) onClose();
+      return limit;
+    });
+  }
+
+  if (isDeleting) {
+    return (
+      <DeletePlayerSheet
+        team={team}
+        player={player}
+        onDeleted={onClose}
+        onClose={() => setIsDeleting(false)}
+      />
+    );
+  }
+  return (
+    <PlayerFormSheet
+      title="Edit player"
+      subtitle={team.name}
+      form={form}
+      otherPlayers={getActivePlayers(team).filter(({ id }) => id !== player.id)}
+      onSubmit={submitPlayer}
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            label="Delete"
+            icon="trash-outline"
+            variant="danger"
+            onPress={() => setIsDeleting(true)}
+          />
+          <Button label="Save" onPress={submitPlayer} className="flex-1" />
+        </View>
+      }
+    />
+  );
+}

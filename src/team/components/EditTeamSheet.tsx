@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui';
+import { useLimitGuard } from '@/subscription';
+
+import { teamDetailsSchema } from '../input-rules';
+import type { Team } from '../team';
+import { updateTeamDetails } from '../team-actions';
+import { useForm } from '../use-form';
+import { FormSheet } from './FormSheet';
+import { TeamFields } from './TeamFields';
+
+type Props = { team: Team; onClose: () => void };
+
+export function EditTeamSheet({ team, onClose }: Props): ReactElement {
+  const runGuarded = useLimitGuard();
+  const form = useForm(teamDetailsSchema, { name: team.name, sport: team.sport });
+
+  function submitTeam(): void {
+    const details = form.parseValues();
+    if (!details) return;
+
+    runGuarded(() => {
+      const limit = updateTeamDetails(team.id, details);
+      if (!limit) onClose();
+      return limit;
+    });
+  }
+
+  return (
+    <FormSheet
+      title={team.isDemo ? 'Try your sport' : 'Edit team'}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={submitTeam} />}
+    >
+      <TeamFields form={form} hasNameField={!team.isDemo} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { StackActions } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, Screen, ScreenHeader } from '@/components/ui';
+import { createId } from '@/lib';
+import { useLimitGuard } from '@/subscription';
+
+import { teamDetailsSchema } from '../input-rules';
+import { addTeam } from '../team-actions';
+import { useExitConfirmation } from '../use-exit-confirmation';
+import { useForm } from '../use-form';
+import { DiscardSheet } from './DiscardSheet';
+import { TeamFields } from './TeamFields';
+import { TeamPreview } from './TeamPreview';
+
+export function NewTeamScreen(): ReactElement {
+  const runGuarded = useLimitGuard();
+  const [teamId] = useState(createId);
+  const form = useForm(teamDetailsSchema, { name: '', sport: '' });
+  const { isConfirming, confirmExit, cancelExit, exitScreen } = useExitConfirmation(form.isDirty);
+
+  function submitTeam(): void {
+    const details = form.parseValues();
+    if (!details) return;
+
+    runGuarded(() => {
+      const limit = addTeam(teamId, details);
+      if (!limit) exitScreen(StackActions.replace('Team', { teamId }));
+      return limit;
+    });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="New team" subtitle="Players come next" />}
+      footer={<Button label="Create team" onPress={submitTeam} />}
+      sheet={
+        isConfirming && (
+          <DiscardSheet title="Discard this team?" onDiscard={confirmExit} onClose={cancelExit} />
+        )
+      }
+    >
+      <View className="gap-4">
+        <TeamPreview {...form.values} />
+        <TeamFields form={form} />
+      </View>
+    </Screen>
+  );
+}

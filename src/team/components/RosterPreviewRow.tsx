@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon, ListRow, Shirt } from '@/components/ui';
+
+import { formatPlayerLabel } from '../player-label';
+import type { PreviewRow } from '../use-roster-preview';
+
+type Props = { row: PreviewRow; onToggle: () => void };
+
+export function RosterPreviewRow({ row, onToggle }: Props): ReactElement {
+  const { player, note, isSelected } = row;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={formatPlayerLabel(player, note)}
+      onPress={onToggle}
+      className="active:bg-muted"
+    >
+      <ListRow
+        title={player.name}
+        subtitle={note}
+        color={isSelected ? 'primary' : 'secondary'}
+        leading={<Shirt player={player} variant={isSelected ? 'field' : 'bench'} />}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            color={isSelected ? 'brand' : 'secondary'}
+          />
+        }
+      />
+    </Pressable>
+  );
+}

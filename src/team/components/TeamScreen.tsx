@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton, Screen, ScreenHeader, SegmentedControl } from '@/components/ui';
+import { HistoryTab, SeasonTab } from '@/history';
+import { useAppNavigation, type ScreenProps } from '@/navigation';
+import { checkEditTeam } from '@/subscription';
+
+import { formatTeamSubtitle, getActivePlayers, type Team } from '../team';
+import { useLimitContext, useTeam } from '../team-store';
+import { DemoSquad } from './DemoSquad';
+import { EditableSquad } from './EditableSquad';
+import { ReadOnlySquad } from './ReadOnlySquad';
+import { TeamSheet, type TeamSheetState } from './TeamSheet';
+
+const TABS = [
+  { value: 'players', label: 'Players' },
+  { value: 'history', label: 'History' },
+  { value: 'season', label: 'Season' },
+] as const;
+
+type Tab = (typeof TABS)[number]['value'];
+
+function TeamEditor({ team }: { team: Team }): ReactElement {
+  const navigation = useAppNavigation();
+  const isReadOnly = checkEditTeam(useLimitContext(), team) !== undefined;
+  const [tab, setTab] = useState<Tab>('players');
+  const [sheet, setSheet] = useState<TeamSheetState>();
+
+  function openEditTeam(): void {
+    setSheet({ type: 'editTeam' });
+  }
+
+  function renderTab(): ReactElement {
+    if (tab === 'history') {
+      return (
+        <HistoryTab
+          teamId={team.id}
+          onDeletePress={(game) => setSheet({ type: 'deleteGame', game })}
+        />
+      );
+    }
+    if (tab === 'season') return <SeasonTab teamId={team.id} players={team.players} />;
+    if (team.isDemo) return <DemoSquad team={team} onSportPress={openEditTeam} />;
+    return isReadOnly ? (
+      <ReadOnlySquad team={team} />
+    ) : (
+      <EditableSquad team={team} onOpenSheet={setSheet} />
+    );
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (isReadOnly) {
+      return (
+        <Button
+          label="Unlock with Pro"
+          icon="lock-open"
+          variant="accent"
+          onPress={() => navigation.navigate('Paywall', { trigger: 'readOnlyTeam' })}
+        />
+      );
+    }
+    if (getActivePlayers(team).length === 0) return undefined;
+    return (
+      <Button
+        label="Set up a game"
+        icon="stopwatch"
+        onPress={() => navigation.navigate('GameSetup', { teamId: team.id })}
+      />
+    );
+  }
+
+  const isRenamable = !team.isDemo && !isReadOnly;
+  const header = (
+    <View className="gap-3">
+      <ScreenHeader
+        title={team.name}
+        subtitle={formatTeamSubtitle(team)}
+        trailing={
+          isRenamable && (
+            <IconButton icon="create-outline" label="Edit team" onPress={openEditTeam} />
+          )
+        }
+      />
+      <SegmentedControl
+        label="Team sections"
+        optionRole="tab"
+        options={TABS}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={header}
+      scrollable={false}
+      footer={renderFooter()}
+      sheet={sheet && <TeamSheet team={team} sheet={sheet} onClose={() => setSheet(undefined)} />}
+    >
+      {renderTab()}
+    </Screen>
+  );
+}
+
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement | undefined {
+  const team = useTeam(route.params.teamId);
+  return team && <TeamEditor team={team} />;
+}
