@@ -87,6 +87,9 @@ async function purchaseProduct(play: PlayModule, productId: string): Promise<Pur
   if (!basePlan) throw new Error(`Play has no base plan for productId ${productId}`);
 
   const { responseCode, purchases } = await runBillingFlow(play, basePlan);
+  const newPurchase = processPurchases(play, purchases);
+  if (newPurchase) return newPurchase;
+
   switch (responseCode) {
     case PLAY_RESPONSE_CODES.userCanceled:
       return { type: 'cancelled' };
@@ -94,15 +97,12 @@ async function purchaseProduct(play: PlayModule, productId: string): Promise<Pur
     case PLAY_RESPONSE_CODES.itemUnavailable:
     case PLAY_RESPONSE_CODES.error:
       return { type: 'refused' };
-    case PLAY_RESPONSE_CODES.ok:
-    case PLAY_RESPONSE_CODES.itemAlreadyOwned: {
-      const result = processPurchases(play, purchases) ?? (await findExistingPurchase(play));
-      if (result) return result;
-    }
+    case PLAY_RESPONSE_CODES.itemAlreadyOwned:
+      // An owned subscription that the query omits is paused or on hold for a failed payment.
+      return (await findExistingPurchase(play)) ?? { type: 'refused' };
+    default:
+      throw new Error(`Purchase of ${productId} failed with responseCode ${responseCode}`);
   }
-  throw new Error(
-    `Purchase of ${productId} ended with responseCode ${responseCode} and no purchase`,
-  );
 }
 
 async function openSubscriptionPage(productId: string | null): Promise<void> {
