@@ -14,11 +14,13 @@ export function getActiveGameStackState(): StackState {
   return { routes: [{ name: 'Teams' }, { name: game.state === 'finished' ? 'Summary' : 'Game' }] };
 }
 
+export function isGameVisible(): boolean {
+  const routeName = navigationRef.current?.getCurrentRoute()?.name;
+  return routeName === 'Game' || routeName === 'BenchDisplay';
+}
+
 export function openActiveGame(): void {
   // Until the container is ready, its initial state opens the game.
-  if (!navigationRef.isReady() || !useGameStore.getState().game) return;
-
-  const routeName = navigationRef.getCurrentRoute()?.name;
-  if (routeName !== 'Game' && routeName !== 'BenchDisplay')
-    navigationRef.reset(getActiveGameStackState());
+  if (!navigationRef.isReady() || !useGameStore.getState().game || isGameVisible()) return;
+  navigationRef.reset(getActiveGameStackState());
 }
