@@ -16,7 +16,10 @@ export function readLiveGame(): LiveGame | undefined {
   return game ? { game: resolveGame(game, nowMs), nowMs } : undefined;
 }
 
-function subscribeToLiveGame(listener: (liveGame: LiveGame | undefined) => void): () => void {
+/** Calls listener at once, then on every tick, store change and change of the app state. */
+export function subscribeToLiveGame(
+  listener: (liveGame: LiveGame | undefined) => void,
+): () => void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function emitLiveGame(): void {
