@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Scoreboard } from './Scoreboard';
+import { TouchBlocker } from './TouchBlocker';
 
 /** The screen margin and the tablet width limit. */
 export const CONTENT_COLUMN_CLASS = 'w-full max-w-content self-center px-5';
@@ -94,6 +95,7 @@ export function Screen({
         )}
       </View>
       {sheet}
+      <TouchBlocker key={String(hasSheet)} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function Sheet({
   footer,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { dragGesture, dragStyle, onScrimPress } = useSheetDismissal(onClose);
+  const { dragGesture, dragStyle } = useSheetDismissal(onClose);
 
   // A toast would cover the content of the sheet.
   useEffect(hideToast, []);
@@ -52,7 +52,7 @@ export function Sheet({
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable aria-hidden onPress={onScrimPress} className="absolute inset-0 bg-scrim" />
+      <Pressable aria-hidden onPress={() => onClose()} className="absolute inset-0 bg-scrim" />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { CONTENT_COLUMN_CLASS } from './Screen';
 import { TextButton, type Action } from './TextButton';
 import { STYLE_BY_TONE, type Tone } from './tones';
+import { TouchBlocker } from './TouchBlocker';
 
 /** Keeps the toast above a screen's footer, so that it never covers the main action. */
 const FOOTER_CLEARANCE = 90;
@@ -58,6 +59,7 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent): 
         {action && (
           <View className="max-w-[40%]">
             <TextButton {...action} color="accent" onPress={runAction} />
+            <TouchBlocker key={title} />
           </View>
         )}
       </View>

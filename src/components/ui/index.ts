@@ -27,3 +27,4 @@ export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { hideToast, showToast, ToastHost, type ToastContent } from './ToastHost';
 export type { Tone } from './tones';
+export { TouchBlocker } from './TouchBlocker';

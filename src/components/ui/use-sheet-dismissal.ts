@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -14,31 +14,13 @@ import { useAppNavigation } from '@/navigation';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
-/** The second tap of a double tap on the opening control lands on the scrim. */
-const SCRIM_ACTIVATION_DELAY_MS = 400;
 
-type SheetDismissal = {
-  dragGesture: PanGesture;
-  dragStyle: AnimatedStyle<ViewStyle>;
-  onScrimPress: () => void;
-};
+type SheetDismissal = { dragGesture: PanGesture; dragStyle: AnimatedStyle<ViewStyle> };
 
-/** Calls onClose on a downward drag, on a scrim press and on Android's back button. */
+/** Calls onClose on a downward drag and on Android's back button. */
 export function useSheetDismissal(onClose: () => void): SheetDismissal {
   const navigation = useAppNavigation();
   const offsetY = useSharedValue(0);
-  const isScrimActive = useRef(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => {
-      isScrimActive.current = true;
-    }, SCRIM_ACTIVATION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  function onScrimPress(): void {
-    if (isScrimActive.current) onClose();
-  }
 
   useFocusEffect(
     useCallback(() => {
@@ -71,5 +53,5 @@ export function useSheetDismissal(onClose: () => void): SheetDismissal {
     });
 
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  return { dragGesture, dragStyle, onScrimPress };
+  return { dragGesture, dragStyle };
 }
