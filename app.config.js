@@ -26,11 +26,20 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
     allowBackup: true,
+    // Expo's template and the libraries' own manifests declare these.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
       monochromeImage: resolvePath('assets/monochrome-icon.png'),
@@ -38,6 +47,20 @@ module.exports = {
     },
   },
   plugins: [
+    resolvePath('plugins/with-exact-alarms.js'),
+    resolvePath('plugins/without-push-entitlement.js'),
+    [
+      'expo-notifications',
+      {
+        icon: resolvePath('assets/notification-icon.png'),
+        color: SCOREBOARD_COLOR,
+        sounds: [resolvePath('assets/sounds/prepare_subs.wav')],
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     [
       'expo-splash-screen',
       {

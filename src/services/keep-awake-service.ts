@@ -1,0 +1,3 @@
+export type KeepAwakeService = {
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+};

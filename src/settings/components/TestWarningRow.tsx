@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { playCue, SAMPLE_WARNING } from '@/alert';
+import { ListRow, showToast, type ToastContent } from '@/components/ui';
+import { type Preferences, usePreferences } from '@/preferences';
+import { useServices } from '@/services';
+
+function describeTest({ sound, haptics }: Preferences): ToastContent {
+  if (sound) {
+    return { title: 'Playing the warning', message: 'Too quiet? Turn up the volume as it plays.' };
+  }
+  if (haptics) {
+    return { title: 'Sound is off', message: 'The phone vibrates and the subs card turns gold.' };
+  }
+  return { title: 'Sound and vibration are off', message: 'The subs card still turns gold.' };
+}
+
+export function TestWarningRow(): ReactElement {
+  const services = useServices();
+
+  function testWarning(): void {
+    playCue(services, SAMPLE_WARNING);
+    showToast({ ...describeTest(usePreferences.getState()), tone: 'info' });
+  }
+
+  return <ListRow title="Test the warning" icon="megaphone-outline" onPress={testWarning} />;
+}
