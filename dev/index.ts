@@ -7,19 +7,17 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { createAlertFake } from './alert-fake';
 import { createBillingFake } from './billing-fake';
 import { installBillingModeSwitch } from './billing-mode-switch';
+import { createPreviewServices } from './preview-services';
 
 const deviceServices = createDeviceServices();
 const billing = createBillingFake();
 void installBillingModeSwitch(billing);
 
 const services: Services = {
-  ...deviceServices,
+  ...(Platform.OS === 'web' ? createPreviewServices(deviceServices) : deviceServices),
   billing,
-  // A browser cannot schedule local notifications.
-  alertScheduler: Platform.OS === 'web' ? createAlertFake() : deviceServices.alertScheduler,
 };
 
 registerRootComponent(() => createElement(App, { services }));
