@@ -24,10 +24,11 @@ export async function launchApp({ storedData = {}, services = createFakeServices
 
 /** Kills the process with no background event, and launches the app again after afterSec. */
 export async function relaunchApp({ afterSec = 0, services } = {}) {
+  const launchMs = Date.now() + afterSec * 1000;
   screen.unmount();
   resetAllStores();
   jest.clearAllTimers();
-  jest.setSystemTime(Date.now() + afterSec * 1000);
+  jest.setSystemTime(launchMs);
   return launchApp({ services });
 }
 
