@@ -21,6 +21,9 @@ function assertMode(mode: PlanMode): void {
   if (mode.type !== 'custom') return;
   assertAtLeast('periodSec', mode.periodSec, MIN_CUSTOM_PERIOD_SEC);
   assertAtLeast('subsPerRotation', mode.subsPerRotation, 1);
+  if (!Number.isInteger(mode.subsPerRotation)) {
+    throw new RangeError(`subsPerRotation must be an integer, received ${mode.subsPerRotation}`);
+  }
 }
 
 function assertPlayers(players: readonly PlanPlayer[]): void {
@@ -38,6 +41,7 @@ function assertKeeperChange(input: PlanInput, change: KeeperChange): void {
   assertBetween('keeperChange.atSec', change.atSec, input.elapsedSec, input.lengthSec);
   assertFinite('keeperChange.outgoingPlayedSec', change.outgoingPlayedSec);
   assertFinite('keeperChange.incomingCreditSec', change.incomingCreditSec);
+  assertFinite('keeperChange.outgoingTieBreakRank', change.outgoingTieBreakRank ?? 0);
 
   const { incomingId, outgoingId } = change;
   const ids = input.players.map((player) => player.id);

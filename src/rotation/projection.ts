@@ -1,45 +1,6 @@
 import { assertPlanInput } from './assert-input';
-import type { KeeperChange, PlanInput, PlannedRotation } from './types';
-
-type LineupEvent =
-  | { type: 'rotation'; atSec: number; rotation: PlannedRotation; rotationIndex: number }
-  | { type: 'keeperChange'; atSec: number; change: KeeperChange };
-
-/** Returns rotations in their order, with the keeper change before the first that it affects. */
-export function getLineupEvents(
-  { keeperChange }: PlanInput,
-  rotations: readonly PlannedRotation[],
-): LineupEvent[] {
-  const events = rotations.map((rotation, rotationIndex): LineupEvent => {
-    return { type: 'rotation', atSec: rotation.dueSec, rotation, rotationIndex };
-  });
-  if (keeperChange) {
-    const { atSec } = keeperChange;
-    const laterIndex = events.findIndex((event) => event.atSec >= atSec);
-    const eventIndex = laterIndex === -1 ? events.length : laterIndex;
-    events.splice(eventIndex, 0, { type: 'keeperChange', atSec, change: keeperChange });
-  }
-  return events;
-}
-
-export function getPositions(input: PlanInput): Map<string, 'field' | 'bench'> {
-  return new Map(input.players.map((player) => [player.id, player.position]));
-}
-
-/** Updates positions in place. Ids outside the pool are ignored. */
-export function applyLineupEvent(
-  positions: Map<string, 'field' | 'bench'>,
-  event: LineupEvent,
-): void {
-  if (event.type === 'keeperChange') {
-    const { incomingId, outgoingId } = event.change;
-    positions.set(outgoingId, positions.get(incomingId) ?? 'bench');
-    positions.delete(incomingId);
-    return;
-  }
-  for (const id of event.rotation.offIds) if (positions.has(id)) positions.set(id, 'bench');
-  for (const id of event.rotation.onIds) if (positions.has(id)) positions.set(id, 'field');
-}
+import { applyLineupEvent, getLineupEvents, getPositions } from './lineup-events';
+import type { PlanInput, PlannedRotation } from './types';
 
 /**
  * Returns each player's playedSec at lengthSec, credits included. A rotation that is due before
@@ -82,4 +43,8 @@ export function projectPlayedSec(
 /** Returns the largest value minus the smallest, or 0 if values is empty. */
 export function getSpreadSec(values: readonly number[]): number {
   return values.length === 0 ? 0 : Math.max(...values) - Math.min(...values);
+}
+
+export function projectSpreadSec(input: PlanInput, rotations: readonly PlannedRotation[]): number {
+  return getSpreadSec([...projectPlayedSec(input, rotations).values()]);
 }

@@ -1,5 +1,6 @@
 import { clamp, sum } from '../lib';
 import { assertPlanInput } from './assert-input';
+import { getFieldCount } from './limits';
 import type { PlanInput } from './types';
 
 /** The player finishes between baseSec and baseSec + availableSec. */
@@ -25,8 +26,12 @@ function getShareSec(range: PlayerRange, levelSec: number): number {
   return clamp(levelSec - range.baseSec, 0, range.availableSec);
 }
 
-/** Returns the level at which the shares add up to fieldSec. The sum is linear between bounds. */
-function findLevelSec(ranges: readonly PlayerRange[], fieldSec: number): number {
+/** Returns the final playedSec that all unclamped players have in common. */
+export function getLevelSec(input: PlanInput): number {
+  const ranges = getPlayerRanges(input);
+  const fieldSec = getFieldCount(input) * (input.lengthSec - input.elapsedSec);
+
+  // The sum of the shares is linear between two consecutive bounds.
   const boundsSec = ranges.flatMap((range) => [range.baseSec, range.baseSec + range.availableSec]);
   boundsSec.sort((a, b) => a - b);
 
@@ -49,7 +54,6 @@ function findLevelSec(ranges: readonly PlayerRange[], fieldSec: number): number 
 export function getTargetSecs(input: PlanInput): Map<string, number> {
   assertPlanInput(input);
   const ranges = getPlayerRanges(input);
-  const fieldCount = input.players.filter((player) => player.position === 'field').length;
-  const levelSec = findLevelSec(ranges, fieldCount * (input.lengthSec - input.elapsedSec));
+  const levelSec = getLevelSec(input);
   return new Map(ranges.map((range) => [range.id, range.baseSec + getShareSec(range, levelSec)]));
 }

@@ -1,6 +1,10 @@
 import { assertPlanInput } from './assert-input';
-import { applyLineupEvent, getLineupEvents, getPositions } from './projection';
-import type { PlanError, PlanInput, PlannedRotation } from './types';
+import { applyLineupEvent, getLineupEvents, getPositions } from './lineup-events';
+import type { PlanError, PlanInput, PlannedRotation, Position } from './types';
+
+export function isDueSecInRange(input: PlanInput, dueSec: number): boolean {
+  return dueSec > 0 && dueSec >= input.elapsedSec && dueSec < input.lengthSec;
+}
 
 function findTimeError(
   input: PlanInput,
@@ -10,9 +14,9 @@ function findTimeError(
 ): PlanError | undefined {
   const minSec = Math.max(1, Math.ceil(input.elapsedSec));
   const maxSec = Math.ceil(input.lengthSec) - 1;
-  const isInRange = dueSec > 0 && dueSec >= input.elapsedSec && dueSec < input.lengthSec;
-  if (!isInRange) return { type: 'timeOutOfRange', rotationIndex, minSec, maxSec };
-
+  if (!isDueSecInRange(input, dueSec)) {
+    return { type: 'timeOutOfRange', rotationIndex, minSec, maxSec };
+  }
   if (previousDueSec !== undefined && dueSec <= previousDueSec) {
     return { type: 'timeOutOfOrder', rotationIndex, minSec: previousDueSec + 1, maxSec };
   }
@@ -20,7 +24,7 @@ function findTimeError(
 }
 
 function findPlayerError(
-  positions: Map<string, 'field' | 'bench'>,
+  positions: Map<string, Position>,
   { offIds, onIds }: PlannedRotation,
   rotationIndex: number,
 ): PlanError | undefined {

@@ -1,0 +1,27 @@
+import type { PlanContext } from './context';
+import { getCustomTimesSec } from './custom-times';
+import { createMovableSlotSource } from './movable-slots';
+import type { Schedule } from './schedule';
+import { simulateSchedule } from './simulation';
+import { createPinnedSlotSource, type SlotSource } from './slots';
+
+function createBaseSlotSource(context: PlanContext): SlotSource {
+  switch (context.mode.type) {
+    case 'custom':
+      return createPinnedSlotSource(context, getCustomTimesSec(context, context.mode.periodSec));
+    case 'breaksOnly':
+      return createPinnedSlotSource(context, context.usableBreakTimesSec);
+    case 'equal':
+    case 'fewestRotations':
+      return createMovableSlotSource(context, () => Infinity);
+  }
+}
+
+/**
+ * Returns the schedule that needs no search: the plan itself in custom and breaksOnly mode, and in
+ * the other modes only what the fixed rotations and the keeper change require. Returns undefined
+ * if a fixed rotation cannot take place.
+ */
+export function createBaseSchedule(context: PlanContext): Schedule | undefined {
+  return simulateSchedule(context, createBaseSlotSource(context));
+}
