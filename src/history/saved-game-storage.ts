@@ -7,8 +7,8 @@ import {
   type StoredValue,
 } from '@/storage';
 
-import { getSavedGameKey, getTeamKeyPrefix, type SavedGameIds } from './saved-game-key';
 import { packGame, savedGameSchema } from './saved-game-format';
+import { getSavedGameKey, getTeamKeyPrefix, type SavedGameIds } from './saved-game-key';
 
 export type TeamGames = { games: readonly GameSummary[]; unreadableCount: number };
 

@@ -15,6 +15,7 @@ export type SeasonTotals = {
   deviationSec: number;
   /** The number of consecutive latest games started on the field (> 0) or on the bench (< 0). */
   startStreak: number;
+  benchStartCount: number;
 };
 
 export type Season = {
@@ -32,14 +33,24 @@ export function getCarriedDeviationSec(player: PlayerSummary): number {
   return player.outReason ? 0 : player.playedSec - player.targetSec;
 }
 
+function hasStartedOnBench(player: PlayerSummary): boolean {
+  return !player.arrivedLate && player.stints[0]?.startSec !== 0;
+}
+
 function extendStartStreak(startStreak: number, player: PlayerSummary): number {
   if (player.arrivedLate) return startStreak;
-  const hasStarted = player.stints[0]?.startSec === 0;
-  return hasStarted ? Math.max(startStreak, 0) + 1 : Math.min(startStreak, 0) - 1;
+  return hasStartedOnBench(player) ? Math.min(startStreak, 0) - 1 : Math.max(startStreak, 0) + 1;
 }
 
 export function createEmptyTotals(player: SeasonTotals['player']): SeasonTotals {
-  return { player, gameCount: 0, playedSec: 0, deviationSec: 0, startStreak: 0 };
+  return {
+    player,
+    gameCount: 0,
+    playedSec: 0,
+    deviationSec: 0,
+    startStreak: 0,
+    benchStartCount: 0,
+  };
 }
 
 /** games must be ordered newest first. */
@@ -54,6 +65,7 @@ export function calculateSeason(games: readonly GameSummary[]): Season {
         playedSec: totals.playedSec + player.playedSec,
         deviationSec: totals.deviationSec + getCarriedDeviationSec(player),
         startStreak: extendStartStreak(totals.startStreak, player),
+        benchStartCount: totals.benchStartCount + (hasStartedOnBench(player) ? 1 : 0),
       });
     }
   }

@@ -4,6 +4,7 @@ import { formatSeasonDeviation } from './season-text';
 type Priority = {
   startedOnBench: boolean;
   startStreak: number;
+  benchStartCount: number;
   /** 0 unless the player is behind by more than the tolerance. */
   deficitSec: number;
   /** The lowest value gets the longer share. */
@@ -11,11 +12,13 @@ type Priority = {
 };
 
 function getPriority(season: Season, playerId: string): Priority {
-  const { deviationSec = 0, startStreak = 0 } = season.totalsByPlayerId.get(playerId) ?? {};
+  const totals = season.totalsByPlayerId.get(playerId);
+  const { deviationSec = 0, startStreak = 0, benchStartCount = 0 } = totals ?? {};
   const startedOnBench = startStreak < 0;
   return {
     startedOnBench,
     startStreak,
+    benchStartCount,
     deficitSec: getStanding(deviationSec) === 'behind' ? -deviationSec : 0,
     shareScoreSec: startedOnBench ? deviationSec - DEVIATION_TOLERANCE_SEC : deviationSec,
   };
@@ -29,7 +32,8 @@ function compareStartPriority(a: Priority, b: Priority): number {
   return (
     Number(b.startedOnBench) - Number(a.startedOnBench) ||
     b.deficitSec - a.deficitSec ||
-    a.startStreak - b.startStreak
+    a.startStreak - b.startStreak ||
+    b.benchStartCount - a.benchStartCount
   );
 }
 

@@ -41,6 +41,24 @@ export function PairColumns({ pairs, status }: Props): ReactElement {
 }
 
 /** One line for each pair, with the incoming player beside the player they replace. */
+export function PairLines({ pairs, status }: Props): ReactElement {
+  return (
+    <View className="flex-1 flex-row gap-2 py-1">
+      {SIDES.map((side) => (
+        <View key={side} className="flex-1 gap-px">
+          <SideLabel side={side} className="-ml-0.5" />
+          {pairs.map((pair) => (
+            <AppText key={pair.off.id} variant="label" numberOfLines={1} {...getNameStyle(status)}>
+              {pair[side].name}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Like PairLines at full width, with rules that keep a pair together when its names wrap. */
 export function PairTable({ pairs, status }: Props): ReactElement {
   return (
     <View className="gap-px overflow-hidden rounded-tile border border-border bg-border">

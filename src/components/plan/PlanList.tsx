@@ -18,7 +18,7 @@ import {
 import { usePairLayout, type PairLayout } from './use-pair-layout';
 
 /** About one screen of rows. A longer timeline gets a tab that leads straight to the chart. */
-const ROWS_PER_SCREEN: Record<PairLayout, number> = { columns: 10, table: 3 };
+const ROWS_PER_SCREEN: Record<PairLayout, number> = { columns: 10, lines: 6, table: 3 };
 
 function getRotationTiming(game: Game, rotation: Rotation, nowMs: number): RotationTiming {
   if (game.state === 'ready') return 'later';

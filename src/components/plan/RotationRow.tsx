@@ -14,14 +14,12 @@ import {
 import { formatDuration } from '@/lib';
 
 import { AppText, Icon, Numeral } from '../ui';
-import { PairColumns, PairTable } from './PairLayouts';
+import { PairColumns, PairLines, PairTable } from './PairLayouts';
 import { getRotationStatus, type RotationStatus, type RotationTiming } from './rotation-status';
 import { formatPair, hasPeriodInTime } from './rotation-text';
-import type { PairLayout } from './use-pair-layout';
+import { TIME_COLUMN_WIDTH, type PairLayout } from './use-pair-layout';
 
-const TIME_COLUMN_WIDTH = 64;
-
-type ContentProps = { game: Game; rotation: Rotation; status: RotationStatus };
+type ContentProps = { game: Game; rotation: Rotation; status: RotationStatus; layout: PairLayout };
 
 function getAccessibilityLabel({ game, rotation, status }: ContentProps): string {
   const timeText = formatGameTime(game, rotation.dueSec);
@@ -36,7 +34,7 @@ function TimeLabels({ game, rotation, status }: ContentProps): ReactElement {
   return (
     <>
       <Numeral size={24} color={rotation.status === 'planned' ? 'primary' : 'secondary'}>
-        {formatDuration(clockSec)}
+        {breakLabel && game.config.countDown ? 'Break' : formatDuration(clockSec)}
       </Numeral>
       {(breakLabel !== undefined || hasPeriodInTime(game.config)) && (
         <AppText variant="badge" color={breakLabel ? 'warning' : 'secondary'}>
@@ -52,15 +50,16 @@ function TimeLabels({ game, rotation, status }: ContentProps): ReactElement {
   );
 }
 
-function ColumnsContent(props: ContentProps): ReactElement {
-  const { game, rotation, status } = props;
+function CompactContent(props: ContentProps): ReactElement {
+  const { game, rotation, status, layout } = props;
+  const Pairs = layout === 'columns' ? PairColumns : PairLines;
   const { fontScale } = useWindowDimensions();
   return (
     <View className="min-h-14 flex-row items-center gap-1.5 py-1.5">
       <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
         <TimeLabels {...props} />
       </View>
-      <PairColumns pairs={getRotationPairs(game, rotation)} status={rotation.status} />
+      <Pairs pairs={getRotationPairs(game, rotation)} status={rotation.status} />
       <Icon name={status.icon} color={status.color} />
     </View>
   );
@@ -96,8 +95,8 @@ export const RotationRow = memo(function RotationRow({
   layout,
   onEdit,
 }: Props): ReactElement {
-  const contentProps = { game, rotation, status: getRotationStatus(rotation, timing) };
-  const Content = layout === 'columns' ? ColumnsContent : TableContent;
+  const contentProps = { game, rotation, layout, status: getRotationStatus(rotation, timing) };
+  const Content = layout === 'table' ? TableContent : CompactContent;
   const isEditable = rotation.status === 'planned';
   const surfaceClass = getBreakLabelAt(game, rotation.dueSec) ? 'bg-warning-tint' : 'bg-card';
 

@@ -7,21 +7,22 @@ import { estimateMaxNameWidth } from '../player-names';
 const MAX_CONTENT_WIDTH = 640;
 /** The screen margins, the row's padding, its gaps and its chevron. */
 const ROW_INSET = 102;
-/** The time column and the OFF and ON labels, which grow with the text size. */
-const ROW_LABELS_WIDTH = 104;
+export const TIME_COLUMN_WIDTH = 64;
+const SIDE_LABEL_WIDTH = 40;
 const NAME_FONT_SIZE = 15;
 const NAME_GAP = 8;
 
-export type PairLayout = 'columns' | 'table';
+export type PairLayout = 'columns' | 'lines' | 'table';
 
-/** Returns 'columns' if the names of every rotation fit side by side without truncation. */
+/** Returns the most compact layout that shows the names of every rotation without truncation. */
 export function usePairLayout(game: Game): PairLayout {
   const { width, fontScale } = useWindowDimensions();
   const playerIds = new Set(game.rotations.flatMap(({ offIds, onIds }) => [...offIds, ...onIds]));
   const players = game.players.filter(({ id }) => playerIds.has(id));
   const maxPairCount = Math.max(0, ...game.rotations.map(({ offIds }) => offIds.length));
 
-  const columnWidth = estimateMaxNameWidth(players, NAME_FONT_SIZE * fontScale) + NAME_GAP;
-  const requiredWidth = ROW_INSET + ROW_LABELS_WIDTH * fontScale + maxPairCount * columnWidth;
-  return requiredWidth <= Math.min(width, MAX_CONTENT_WIDTH) ? 'columns' : 'table';
+  const nameWidth = estimateMaxNameWidth(players, NAME_FONT_SIZE * fontScale) + NAME_GAP;
+  const pairsWidth = Math.min(width, MAX_CONTENT_WIDTH) - ROW_INSET - TIME_COLUMN_WIDTH * fontScale;
+  if (SIDE_LABEL_WIDTH * fontScale + maxPairCount * nameWidth <= pairsWidth) return 'columns';
+  return 2 * nameWidth <= pairsWidth ? 'lines' : 'table';
 }

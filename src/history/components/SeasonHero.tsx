@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatGameDate } from '@/components/summary';
-import { AppText, Scoreboard, Shirt } from '@/components/ui';
+import { AppText, Icon, Scoreboard, Shirt } from '@/components/ui';
 import type { GameSummary } from '@/game-state';
 import { formatCount } from '@/lib';
 
@@ -31,8 +31,9 @@ type Props = {
 export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElement {
   const recentGames = games.slice(0, MAX_CHART_GAME_COUNT);
   const [latestGame] = recentGames;
-  const highlighted =
+  const headlineTotals =
     selectedTotals ?? squad.find(({ deviationSec }) => getStanding(deviationSec) === 'behind');
+  const lineTotals = headlineTotals ?? squad[0];
 
   return (
     <Scoreboard className="mt-2 rounded-card pb-3 pl-2 pr-4 pt-3.5">
@@ -42,14 +43,18 @@ export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElemen
             After {formatCount(games.length, 'game')}
           </AppText>
           <AppText role="heading" aria-live="polite" variant="title" color="on-scoreboard">
-            {highlighted ? formatPlayerHeadline(highlighted) : 'Nobody is behind'}
+            {headlineTotals ? formatPlayerHeadline(headlineTotals) : 'Nobody is behind'}
           </AppText>
         </View>
-        {highlighted && <Shirt player={highlighted.player} variant="white" size={42} />}
+        {headlineTotals ? (
+          <Shirt player={headlineTotals.player} variant="white" size={42} />
+        ) : (
+          <Icon name="checkmark-circle" size={40} color="accent" />
+        )}
       </View>
       <TrendChart
         allSeriesSec={squad.map((totals) => getRunningDeviationsSec(totals, recentGames))}
-        highlightedSeriesSec={highlighted && getRunningDeviationsSec(highlighted, recentGames)}
+        highlightedSeriesSec={lineTotals && getRunningDeviationsSec(lineTotals, recentGames)}
       />
       <View aria-hidden className="flex-row justify-between pl-2 pr-14">
         <AppText variant="footnote" color="on-scoreboard-secondary">

@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getPlayerStats, type Game, type PlayerGameStat } from '@/game-state';
+import { getPlayerStats, getTeamTargetSec, type Game, type PlayerGameStat } from '@/game-state';
 import { formatDeviation, formatDuration } from '@/lib';
 
-import { AppText, Notice, Numeral } from '../../ui';
-import { getBalanceNotice } from '../balance-notice';
-import { describePlan } from '../plan-description';
+import { AppText, Numeral, SectionHeader } from '../../ui';
 
 type TileProps = { stat: PlayerGameStat; previousSec: number };
 
@@ -19,8 +17,8 @@ function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps)
       aria-label={`${player.name} would play ${formatDuration(projectedSec)}, ${changeText}`}
       className="w-1/3 p-[3px]"
     >
-      <View className="grow rounded-control bg-muted px-2.5 py-1.5">
-        <AppText variant="captionStrong" numberOfLines={1}>
+      <View className="grow justify-between rounded-control bg-muted px-2.5 py-1.5">
+        <AppText variant="captionStrong" numberOfLines={2}>
           {player.name}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between">
@@ -44,20 +42,17 @@ export const MinutesPreview = memo(function MinutesPreview({
   editedGame,
   nowMs,
 }: Props): ReactElement {
-  const description = describePlan(editedGame, nowMs);
-  const notice = getBalanceNotice(editedGame, description) ?? {
-    tone: description.tone,
-    title: description.resultText,
-    message: description.scheduleText,
-  };
   const previousSecByPlayerId = new Map(
     getPlayerStats(game, nowMs).map((stat) => [stat.player.id, stat.projectedSec]),
   );
   const stats = getPlayerStats(editedGame, nowMs).filter((stat) => stat.isCompared);
 
   return (
-    <View className="gap-2">
-      <Notice {...notice} />
+    <View className="-mt-3">
+      <SectionHeader
+        title="Projected minutes"
+        detail={`Target ${formatDuration(getTeamTargetSec(editedGame))}`}
+      />
       <View className="-m-[3px] flex-row flex-wrap">
         {stats.map((stat) => (
           <MinutesTile

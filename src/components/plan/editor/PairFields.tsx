@@ -8,6 +8,8 @@ import { formatPair } from '../rotation-text';
 import { SideLabel, SIDES, STYLE_BY_SIDE, type Side } from '../SideLabel';
 import { findUnusedPair, type Candidates, type PairSlot } from './rotation-draft';
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 type SlotButtonProps = { player: GamePlayer; side: Side; onPress: () => void };
 
 function SlotButton({ player, side, onPress }: SlotButtonProps): ReactElement {
@@ -17,9 +19,13 @@ function SlotButton({ player, side, onPress }: SlotButtonProps): ReactElement {
       role="button"
       aria-label={`${player.name} ${side}, change player`}
       onPress={onPress}
-      className={`min-h-11 flex-1 flex-row items-center gap-1 rounded-control px-3 py-1 active:opacity-70 ${backgroundClass}`}
+      className={`min-h-11 flex-1 flex-row items-center rounded-control py-1 pl-3 pr-2 active:opacity-70 ${backgroundClass}`}
     >
-      <AppText variant="label" numberOfLines={2} className="flex-1">
+      <AppText
+        variant={player.name.length > MAX_LARGE_NAME_LENGTH ? 'captionStrong' : 'label'}
+        numberOfLines={3}
+        className="flex-1"
+      >
         {player.name}
       </AppText>
       <Icon name="chevron-down" size={16} color={color} />

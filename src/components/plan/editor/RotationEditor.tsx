@@ -1,34 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getRotationNumber, type Game, type Rotation } from '@/game-state';
 
-import { AppText, Button, FieldError, Sheet } from '../../ui';
 import { MinutesPreview } from './MinutesPreview';
 import { PairFields } from './PairFields';
 import { assignSlot, getCandidates, type PairSlot } from './rotation-draft';
 import { SlotPicker } from './SlotPicker';
 import { TimeField } from './TimeField';
 import { useRotationDraft } from './use-rotation-draft';
+import { Sheet } from '../../ui';
+import { DiscardFooter, SaveFooter } from './EditorFooters';
 
 type EditorStep = { type: 'form' } | { type: 'discard' } | { type: 'picker'; slot: PairSlot };
-
-type DiscardPromptProps = { onDiscard: () => void; onCancel: () => void };
-
-/** Replaces only the footer, so that text typed in the form stays mounted. */
-function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps): ReactElement {
-  return (
-    <>
-      <AppText role="alert" aria-live="polite" variant="strong" className="text-center">
-        Discard your changes?
-      </AppText>
-      <View className="flex-row gap-2.5">
-        <Button label="Keep editing" variant="secondary" onPress={onCancel} className="flex-1" />
-        <Button label="Discard" variant="danger" onPress={onDiscard} className="flex-1" />
-      </View>
-    </>
-  );
-}
 
 type Props = {
   game: Game;
@@ -46,6 +29,7 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
   const [step, setStep] = useState<EditorStep>({ type: 'form' });
   const [isTimeValid, setIsTimeValid] = useState(true);
   const candidates = getCandidates(game, rotation.id);
+  const previewGame = preview.ok ? preview.game : game;
 
   function showForm(): void {
     setStep({ type: 'form' });
@@ -63,7 +47,6 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
 
   if (step.type === 'picker') {
     const { pairIndex, side } = step.slot;
-    const previewGame = preview.ok ? preview.game : game;
     const { dueSec } = previewGame.rotations.find(({ id }) => id === rotation.id) ?? rotation;
     return (
       <Sheet
@@ -87,29 +70,24 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
     );
   }
 
-  const saveFooter = (
-    <>
-      {!preview.ok && <FieldError message={preview.message} />}
-      <Button
-        label="Save rotation"
-        disabled={!preview.ok || !isTimeValid}
-        onPress={isChanged ? saveDraft : onClose}
+  const footer =
+    step.type === 'discard' ? (
+      <DiscardFooter onDiscard={onClose} onCancel={showForm} />
+    ) : (
+      <SaveFooter
+        preview={preview}
+        nowMs={previewMs}
+        isTimeValid={isTimeValid}
+        onSave={isChanged ? saveDraft : onClose}
       />
-    </>
-  );
+    );
 
   return (
     <Sheet
       title={title}
-      subtitle="Later rotations adjust to even it out."
+      subtitle="Any later rotations adjust to fit."
       onClose={requestClose}
-      footer={
-        step.type === 'discard' ? (
-          <DiscardPrompt onDiscard={onClose} onCancel={showForm} />
-        ) : (
-          saveFooter
-        )
-      }
+      footer={footer}
     >
       <TimeField
         game={game}
@@ -123,7 +101,7 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
         onChange={(pairs) => updateDraft({ pairs })}
         onSlotPress={(slot) => setStep({ type: 'picker', slot })}
       />
-      {preview.ok && <MinutesPreview game={game} editedGame={preview.game} nowMs={previewMs} />}
+      <MinutesPreview game={game} editedGame={previewGame} nowMs={previewMs} />
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function SlotPicker({
     .filter((stat) => players.some(({ id }) => id === stat.player.id))
     .map((stat): PlayerOption => ({
       player: stat.player,
-      detail: `${formatDuration(getPlayedSecAt(stat, dueSec))} by then`,
+      detail: `Played ${formatDuration(getPlayedSecAt(stat, dueSec))}`,
       shirtVariant: side === 'off' ? 'field' : 'bench',
     }));
 

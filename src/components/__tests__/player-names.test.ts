@@ -1,0 +1,18 @@
+import { disambiguateNames, estimateMaxNameWidth } from '../player-names';
+
+test('appends the shirt number to duplicate names only', () => {
+  const players = [
+    { name: 'Sam', number: 0 },
+    { name: 'Sam', number: 7 },
+    { name: 'Sam' },
+    { name: 'Ava', number: 4 },
+  ];
+
+  const names = disambiguateNames(players).map(({ name }) => name);
+
+  expect(names).toEqual(['Sam #0', 'Sam #7', 'Sam', 'Ava']);
+});
+
+test('estimates a CJK character at one em', () => {
+  expect(estimateMaxNameWidth([{ name: 'Isla' }, { name: '佐藤芽衣' }], 10)).toBe(40);
+});

@@ -1,0 +1,84 @@
+import { editRotation, markPlayerAvailable } from '@/game-state';
+import { createPausedGame, createReadyGame, NOW_MS } from '@tests/support/game-builders';
+import { NETBALL_OPTIONS } from '@tests/support/history-builders';
+
+import { getBalanceNotice } from '../balance-notice';
+import { describePlan } from '../plan-description';
+
+/** Ava plays until dueSec, and Noah plays the rest of the 40 minutes. */
+function createTwoPlayerGame(dueSec) {
+  const game = createReadyGame({ playerCount: 2, onFieldCount: 1, breaks: 'none' });
+  return { ...game, rotations: [{ ...game.rotations[0], dueSec, manual: true }] };
+}
+
+function getNotice(game) {
+  return getBalanceNotice(game, describePlan(game));
+}
+
+test.each([
+  [{}, '3 subs every 5:00'],
+  [{ playerCount: 10, onFieldCount: 9, lengthSec: 3600 }, '1 sub every 6:00'],
+  [{ playerCount: 10 }, '5 subs at half time'],
+  [{ playerCount: 10, breaks: 'none' }, '1 rotation of 5 subs'],
+  [NETBALL_OPTIONS, '3 subs at each break'],
+  [{ planMode: 'fewestRotations' }, '4 rotations'],
+  [{ planMode: 'breaksOnly', breaks: 'none' }, 'No rotations'],
+  [{ playerCount: 5 }, 'No bench players'],
+])('words the schedule of %j as "%s"', (options, expectedText) => {
+  expect(describePlan(createReadyGame(options)).scheduleText).toBe(expectedText);
+});
+
+test.each([
+  [1200, 'identical', 'Everyone plays 20:00'],
+  [1201, 'even', 'Players get 19:59 to 20:01'],
+  [1230, 'even', 'Players get 19:30 to 20:30'],
+  [1231, 'uneven', '1 plays 20:31 and 1 plays 19:29'],
+])('a swap of two players at %i s is %s: "%s"', (dueSec, fairness, resultText) => {
+  expect(describePlan(createTwoPlayerGame(dueSec))).toMatchObject({ fairness, resultText });
+});
+
+test('a non-rotating keeper is outside the range', () => {
+  expect(describePlan(createReadyGame({ hasKeeper: true })).maxSec).toBe(1500);
+});
+
+test('a spread of 60 s has no notice', () => {
+  expect(getNotice(createTwoPlayerGame(1230))).toBeUndefined();
+});
+
+test('a larger spread is flagged with who is short and by how much', () => {
+  expect(getNotice(createTwoPlayerGame(1260))).toEqual({
+    tone: 'warning',
+    title: 'Uneven by 2:00',
+    message: 'Noah gets 2:00 less.',
+  });
+});
+
+test('breaks only is the fairest split and names the two who play less', () => {
+  expect(getNotice(createReadyGame(NETBALL_OPTIONS))).toEqual({
+    tone: 'info',
+    title: 'The fairest split with subs at breaks',
+    message: expect.stringMatching(/^\w+ and \w+ get 10:00 less\.$/),
+  });
+});
+
+test('breaks only states both shares', () => {
+  const { resultText } = describePlan(createReadyGame(NETBALL_OPTIONS));
+
+  expect(resultText).toBe('8 play 30:00 and 2 play 20:00');
+});
+
+test('an edited breaks-only plan is no longer called the fairest split', () => {
+  const game = createReadyGame(NETBALL_OPTIONS);
+
+  const result = editRotation(game, { ...game.rotations[2], dueSec: 2300 }, NOW_MS);
+
+  expect(describePlan(result.game).fairness).toBe('uneven');
+});
+
+test('a late arrival with an equal share of the rest is proportional, not equal', () => {
+  const game = createPausedGame({ elapsedSec: 600, playerCount: 5, unavailableCount: 1 });
+
+  const { fairness } = describePlan(markPlayerAvailable(game, 'kai', NOW_MS));
+
+  expect(fairness).toBe('proportional');
+});

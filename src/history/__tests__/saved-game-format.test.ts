@@ -1,0 +1,58 @@
+import { getGameSummary } from '@/game-state';
+import { createId } from '@/lib';
+import { createPlayers } from '@tests/support/game-builders';
+import { createDisruptedGame, createSummary, finishGame } from '@tests/support/history-builders';
+import { readAllStoredTexts } from '@tests/support/storage-faults';
+
+import { readTeamGames, writeGame } from '../saved-game-storage';
+
+/** 16 players with 30-character names in a 70-minute game with an injury and a late arrival. */
+function createLargeSummary(onFieldCount) {
+  const players = createPlayers({ playerCount: 15, unavailableCount: 1, onFieldCount }).map(
+    (player) => ({ ...player, id: createId(), name: player.name.padEnd(30, 'x'), number: 99 }),
+  );
+  const ids = { id: createId(), teamId: createId(), teamName: 'x'.repeat(40) };
+  const config = { onFieldCount, lengthSec: 4200, breaks: 'quarters' };
+  return getGameSummary(finishGame(createDisruptedGame({ ...ids, ...config, players })));
+}
+
+test.each([
+  ['an even game', () => createSummary()],
+  ['a keeper', () => createSummary({ hasKeeper: true })],
+  ['two keepers', () => createSummary({ hasKeeper: true, plannedKeeperId: 'ava' })],
+  ['an injury and a late arrival', () => getGameSummary(finishGame(createDisruptedGame()))],
+  ['players without minutes', () => createSummary({ elapsedSec: 90 })],
+  [
+    'names in any script without numbers',
+    () => createSummary({ names: ['芽衣', 'Zoë "Z"', 'ليلى'] }),
+  ],
+])('a stored game with %s is read back unchanged', async (_, createGame) => {
+  const game = createGame();
+
+  await writeGame(game);
+
+  expect(await readTeamGames('team-1')).toEqual({ games: [game], unreadableCount: 0 });
+});
+
+test('keeps shirt number 0', async () => {
+  const players = createPlayers().map((player) => ({ ...player, number: 0 }));
+  await writeGame(createSummary({ players }));
+
+  const { games } = await readTeamGames('team-1');
+
+  expect(games[0].players[0].number).toBe(0);
+});
+
+test.each([7, 9, 11])('stores 16 players with %i on the field in 3 KB', async (onFieldCount) => {
+  await writeGame(createLargeSummary(onFieldCount));
+
+  const [storedText] = Object.values(await readAllStoredTexts());
+
+  expect(Buffer.byteLength(storedText)).toBeLessThanOrEqual(3000);
+});
+
+test('does not read the games of a team whose id starts with the same characters', async () => {
+  await writeGame(createSummary({ teamId: 'team-10' }));
+
+  expect(await readTeamGames('team-1')).toEqual({ games: [], unreadableCount: 0 });
+});
