@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const originalMethods = { ...AsyncStorage };
+const { getItem, removeItem, setItem } = AsyncStorage;
+const originalMethods = { getItem, removeItem, setItem };
 
 /** Makes methodName reject for every key that starts with keyPrefix, until restoreStorage. */
 export function failStorage(methodName, keyPrefix = '') {
