@@ -5,34 +5,9 @@ import {
   createReadyGame,
   createRunningGame,
 } from '@tests/support/game-builders';
-import { START_TIME_MS } from '@tests/support/stored-data';
 
 import { test } from '../support/fixtures';
-
-const DEFAULT_OPTIONS = { hasKeeper: true, followsPlan: true, nowMs: START_TIME_MS };
-
-const LARGE_GAME_OPTIONS = {
-  teamName: 'Harbour Hawks Under Fourteens Division 2',
-  onFieldCount: 11,
-  lengthSec: 14_400,
-  players: Array.from({ length: 18 }, (_, index) => ({
-    id: `player-${index}`,
-    name: `${['Maximiliana', 'Bartholomew', 'Christopher'][index % 3]} Featherstonehaughs`,
-    number: 10 + index * 5,
-    nonRotating: false,
-    position: index < 11 ? 'field' : 'bench',
-  })),
-};
-
-function launchGame(app, createGame, options = {}) {
-  const game = createGame({ ...DEFAULT_OPTIONS, ...options });
-  return app.launch({ storedData: { activeGame: { game } } });
-}
-
-async function chooseMenuItem(app, name) {
-  await app.pressButton('Game menu');
-  await app.pressButton(name);
-}
+import { chooseMenuItem, LARGE_GAME_OPTIONS, launchGame } from '../support/game';
 
 test('before kick-off and rehearsal', async ({ app }) => {
   await launchGame(app, createReadyGame);

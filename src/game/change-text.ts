@@ -5,17 +5,16 @@ import {
   getGameChange,
   isPlayOver,
 } from '@/game-state';
-import { formatDuration, formatList } from '@/lib';
-
-/** A longer list would not be read in a toast, and the Field and Bench lists show it anyway. */
-const MAX_NAMED_PLAYER_COUNT = 3;
+import { formatDuration } from '@/lib';
 
 function formatMoves({ onPlayers, offPlayers }: GameChange): string | undefined {
-  if (onPlayers.length === 0 || onPlayers.length > MAX_NAMED_PLAYER_COUNT) return undefined;
+  // A list of names would not be read in a toast, and the Field and Bench lists show it anyway.
+  if (onPlayers.length > 1) return `${onPlayers.length} on, ${offPlayers.length} off.`;
 
-  const onNames = formatList(onPlayers.map(({ name }) => name));
-  const offNames = formatList(offPlayers.map(({ name }) => name));
-  return offPlayers.length === 0 ? `${onNames} on.` : `${onNames} on for ${offNames}.`;
+  const [onPlayer] = onPlayers;
+  const [offPlayer] = offPlayers;
+  if (!onPlayer) return undefined;
+  return offPlayer ? `${onPlayer.name} on for ${offPlayer.name}.` : `${onPlayer.name} goes on.`;
 }
 
 function formatNextSubs(game: Game, { nextDueSec }: GameChange): string | undefined {

@@ -42,13 +42,15 @@ export function undoLineupChange(description: string): void {
   showToast({ title: `Undid ${description}`, message, tone: 'info' });
 }
 
+/** Moves the latest tick-off, which was late, to its due time. */
+export function backdateTickOff(): void {
+  applyLineupChange(backdateRotation, 'Recorded as on time');
+}
+
 function getToastAction({ after, nowMs }: AppliedChange): ToastContent['action'] {
-  if (canBackdateRotation(after, nowMs)) {
-    return {
-      label: 'It happened on time',
-      onPress: () => applyLineupChange(backdateRotation, 'Recorded as on time'),
-    };
-  }
+  if (canBackdateRotation(after, nowMs))
+    return { label: 'It happened on time', onPress: backdateTickOff };
+
   const description = getUndoDescription(after, nowMs);
   if (description === undefined) return undefined;
   return { label: 'Undo', onPress: () => undoLineupChange(description) };

@@ -4,6 +4,8 @@ import {
   endRehearsal,
   getPeriodLabel,
   getUndoDescription,
+  hasKickedOff,
+  isRotationLate,
   pauseClock,
   startClock,
   startFastForward,
@@ -26,9 +28,11 @@ export type GameAction = {
   disabled?: boolean;
 };
 
-function formatCompletionTitle({ rotationNumber, phase, dueInSec }: DisplayedRotation): string {
+function formatCompletionTitle(displayed: DisplayedRotation): string {
+  const { rotation, rotationNumber, phase, dueInSec } = displayed;
   const title = `Rotation ${rotationNumber} done`;
-  if (phase === 'overdue') return `${title} ${formatDuration(dueInSec)} after its time`;
+  const isLate = isRotationLate({ ...rotation, doneAtSec: rotation.dueSec - dueInSec });
+  if (isLate) return `${title} ${formatDuration(dueInSec)} late`;
   return phase === 'upcoming' ? `${title} ${formatDuration(dueInSec)} early` : title;
 }
 
@@ -47,7 +51,7 @@ export function useGameActions(controller: GameController): Record<GameActionId,
   ): GameAction {
     function updateClock(): void {
       // Kick-off and both ends of a rehearsal discard the action that a toast offers to undo.
-      hideToast();
+      if (!hasKickedOff(game)) hideToast();
       updateGame(transition);
       playHaptic('impact');
     }

@@ -1,23 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { TouchBlocker } from '@/components/ui';
 import { getUndoDescription } from '@/game-state';
 
 import type { GameController } from '../use-game-controller';
-
-const DOUBLE_TAP_WINDOW_MS = 400;
-
-function TouchBlocker(): ReactElement | null {
-  const [isBlocking, setIsBlocking] = useState(true);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  if (!isBlocking) return null;
-  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 type Props = { controller: GameController };
 

@@ -64,13 +64,14 @@ export function GameClock({ game, nowMs }: LiveGame): ReactElement {
   const size = Math.min(fittingSize, isCompact ? COMPACT_CLOCK_SIZE : REGULAR_CLOCK_SIZE);
 
   return (
-    <View className="-mb-1 flex-row items-center justify-between">
+    <View className="flex-row items-center justify-between">
       <StepButton game={game} deltaSec={-CLOCK_STEP_SEC} />
       <Numeral
         role="timer"
         aria-label={`Game clock ${clockText}`}
         size={size}
         color={getClockColor(game)}
+        className="-mb-1 -mt-2"
       >
         {clockText}
       </Numeral>

@@ -21,9 +21,8 @@ export function GameFooter({ controller }: Props): ReactElement {
   const { game, nowMs } = controller;
   const actions = useGameActions(controller);
   const { actionIds, mainActionId } = getGameControls(game, nowMs);
-  const widths = actionIds.map((actionId) => getButtonWidth(actionId, mainActionId));
-  const hasRoomForIcons =
-    widths.filter((width) => width !== 'square').length < 2 || actionIds.length < 3;
+  const hasSquareClockButton = actionIds.includes('pause');
+  const hasRoomForIcons = actionIds.length === 2 || hasSquareClockButton;
 
   // While play needs nothing from the coach, no button draws the eye.
   const isEarlyTickOff =
@@ -31,10 +30,10 @@ export function GameFooter({ controller }: Props): ReactElement {
   const primaryActionId = isEarlyTickOff || mainActionId === 'pause' ? undefined : mainActionId;
 
   return (
-    <View className="flex-row gap-2.5">
-      {actionIds.map((actionId, index) => {
+    <View className="flex-row gap-2">
+      {actionIds.map((actionId) => {
         const { icon, ...action } = actions[actionId];
-        const width = widths[index];
+        const width = getButtonWidth(actionId, mainActionId);
         return (
           <Button
             key={actionId}

@@ -10,7 +10,6 @@ import {
   setAutoComplete,
 } from '@/game-state';
 
-import { NotificationHint } from '../alerts';
 import { updateGame } from '../game-store';
 import type { GameController } from '../use-game-controller';
 
@@ -50,7 +49,6 @@ export function GameNotices({ controller: { game, sheet, openSheet } }: Props): 
           action={{ label: 'Turn off', onPress: disableAutoComplete }}
         />
       )}
-      <NotificationHint />
     </>
   );
 }

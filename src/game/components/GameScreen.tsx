@@ -2,46 +2,31 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/ui';
-import { endRehearsal, getMissingPlayerCount, isPlayOver } from '@/game-state';
+import { endRehearsal } from '@/game-state';
 import type { ScreenProps } from '@/navigation';
 
-import { getDisplayedRotation } from '../displayed-rotation';
 import { updateGame } from '../game-store';
-import { getIdleStatus } from '../idle-status';
 import { useGameController } from '../use-game-controller';
 import { type LiveGame, useLiveGame } from '../use-live-game';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { GameContent } from './GameContent';
 import { GameFooter } from './GameFooter';
 import { GameHeader } from './GameHeader';
-import { GameNotices } from './GameNotices';
-import { NextRotationCard } from './NextRotationCard';
-import { PlayerGrid } from './PlayerGrid';
-import { PlayingShortBanner } from './PlayingShortBanner';
 import { OpenSheet } from './sheets/OpenSheet';
-import { StatusCard } from './StatusCard';
 
 function GameView(liveGame: LiveGame): ReactElement {
   const controller = useGameController(liveGame);
-  const { game, nowMs, sheet } = controller;
-  const displayed = getDisplayedRotation(game, nowMs);
-  const idleStatus = getIdleStatus(game, nowMs);
-  const isPlayingShort = getMissingPlayerCount(game) > 0 && !isPlayOver(game);
-
+  const { sheet } = controller;
   return (
     <>
       <Screen
         headerSurface="scoreboard"
         header={<GameHeader controller={controller} />}
+        scrollable={false}
         footer={<GameFooter controller={controller} />}
         sheet={sheet && <OpenSheet controller={controller} sheet={sheet} />}
       >
-        <View className="gap-2.5 pt-2">
-          {isPlayingShort && <PlayingShortBanner game={game} />}
-          {idleStatus && <StatusCard {...idleStatus} />}
-          {displayed && <NextRotationCard controller={controller} displayed={displayed} />}
-          <GameNotices controller={controller} />
-        </View>
-        <PlayerGrid controller={controller} />
+        <GameContent controller={controller} />
       </Screen>
       <DoubleTapGuard controller={controller} />
     </>

@@ -49,6 +49,8 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
   const timeWidth = formatDuration(game.config.lengthSec).length * TIME_CHARACTER_WIDTH;
   const minTileWidth = TILE_INSET + Math.max(nameWidth, timeWidth) * fontScale;
   const columnCount = clamp(Math.floor(contentWidth / minTileWidth), 2, 4);
+  // Rounded down, because three widths of 33.333…% can add up to more than one row.
+  const tileWidthPercent = Math.floor(1000 / columnCount) / 10;
 
   function renderTile(stat: PlayerGameStat): ReactElement {
     const playerId = stat.player.id;
@@ -56,7 +58,7 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
       <Animated.View
         key={playerId}
         layout={MOVE_TRANSITION}
-        style={{ width: `${100 / columnCount}%`, padding: 4 }}
+        style={{ width: `${tileWidthPercent}%`, padding: 4 }}
       >
         <PlayerTile
           stat={stat}
@@ -75,7 +77,7 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
     const target = `Target ${formatDuration(getTeamTargetSec(game))}`;
     const header = (
       <Animated.View key={`header:${position}`} layout={MOVE_TRANSITION} style={{ width: '100%' }}>
-        <View className="-mb-1 px-1">
+        <View className="-my-1 px-1">
           <SectionHeader
             title={`${title} · ${sectionStats.length}`}
             detail={position === 'field' ? target : undefined}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -21,13 +22,15 @@ const FADE_DURATION_MS = 700;
 export function PulsingHalo(): ReactElement {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const opacity = useSharedValue(MAX_OPACITY);
 
   useEffect(() => {
-    if (isMotionReduced) return;
+    if (isMotionReduced || !isFocused) return;
+    opacity.set(MAX_OPACITY);
     opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: FADE_DURATION_MS }), -1, true));
     return () => cancelAnimation(opacity);
-  }, [isMotionReduced, opacity]);
+  }, [isFocused, isMotionReduced, opacity]);
 
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return <Animated.View style={[styles.halo, { backgroundColor: colors.accent }, animatedStyle]} />;

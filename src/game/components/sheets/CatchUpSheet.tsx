@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText, Button, ListCard, Numeral, Sheet, TextButton } from '@/components/ui';
-import { catchUpRotations, formatGameTime, getOverdueRotations } from '@/game-state';
+import { Button, ListCard, Sheet } from '@/components/ui';
+import { catchUpRotations, getOverdueRotations } from '@/game-state';
 import { formatCount } from '@/lib';
 
-import { formatPairs } from '../../rotation-text';
+import { OverdueRotationRow } from './OverdueRotationRow';
 import type { GameController } from '../../use-game-controller';
 
 function formatOutcome(doneCount: number, overdueCount: number): string {
@@ -52,27 +51,14 @@ export function CatchUpSheet({ controller, onAnswered }: Props): ReactElement {
       }
     >
       <ListCard>
-        {rotations.map((rotation, index) => {
-          const time = formatGameTime(game, rotation.dueSec);
-          return (
-            <View key={rotation.id} className="flex-row items-center gap-3 px-3.5 py-2">
-              <View accessible className="flex-1">
-                <Numeral size={22}>{time}</Numeral>
-                <AppText variant="caption" color="secondary">
-                  {formatPairs(game, rotation)}
-                </AppText>
-              </View>
-              {index < rotations.length - 1 && (
-                <TextButton
-                  label="Up to here"
-                  accessibilityLabel={`Up to here, ${time}`}
-                  variant="captionStrong"
-                  onPress={() => submitAnswer(index + 1)}
-                />
-              )}
-            </View>
-          );
-        })}
+        {rotations.map((rotation, index) => (
+          <OverdueRotationRow
+            key={rotation.id}
+            game={game}
+            rotation={rotation}
+            onSelect={index < rotations.length - 1 ? () => submitAnswer(index + 1) : undefined}
+          />
+        ))}
       </ListCard>
     </Sheet>
   );

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, Sheet } from '@/components/ui';
-import { getNextRotation, hasKickedOff, isPeriodInProgress, isRehearsal } from '@/game-state';
+import {
+  canBackdateRotation,
+  getNextRotation,
+  hasKickedOff,
+  isPeriodInProgress,
+  isRehearsal,
+} from '@/game-state';
 import { useAppNavigation } from '@/navigation';
 
 import { openRotationSheet, requestEndGame } from '../../game-commands';
-import { type GameAction, useGameActions } from '../../use-game-actions';
+import { backdateTickOff } from '../../lineup-change';
+import { useGameActions } from '../../use-game-actions';
 import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController };
@@ -21,9 +28,9 @@ export function GameMenuSheet({ controller }: Props): ReactElement {
     navigation.navigate(routeName);
   }
 
-  function runAction(action: GameAction): void {
+  function runAction(action: () => void): void {
     closeSheet();
-    action.onPress();
+    action();
   }
 
   return (
@@ -44,12 +51,20 @@ export function GameMenuSheet({ controller }: Props): ReactElement {
             onPress={() => openRotationSheet(controller, next)}
           />
         )}
+        {canBackdateRotation(game, nowMs) && (
+          <ListRow
+            icon="checkmark-done"
+            title="The last subs were on time"
+            showChevron={false}
+            onPress={() => runAction(backdateTickOff)}
+          />
+        )}
         {!undo.disabled && (
           <ListRow
             icon={undo.icon}
             title={undo.label}
             showChevron={false}
-            onPress={() => runAction(undo)}
+            onPress={() => runAction(undo.onPress)}
           />
         )}
       </ListCard>
@@ -69,7 +84,7 @@ export function GameMenuSheet({ controller }: Props): ReactElement {
             icon={endRehearsal.icon}
             title={endRehearsal.label}
             showChevron={false}
-            onPress={() => runAction(endRehearsal)}
+            onPress={() => runAction(endRehearsal.onPress)}
           />
         )}
         {hasKickedOff(game) ? (

@@ -10,10 +10,10 @@ import {
 } from '@/game-state';
 import { formatDuration } from '@/lib';
 
+import { KeeperPicker } from './KeeperPicker';
 import { changeKeeper } from '../../game-commands';
 import { applyChangeWithoutUndo } from '../../lineup-change';
 import type { GameController } from '../../use-game-controller';
-import { KeeperPicker } from './KeeperPicker';
 
 type Props = { controller: GameController };
 

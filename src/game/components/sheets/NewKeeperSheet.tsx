@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Sheet } from '@/components/ui';
 import { getPlayer, type OutReason } from '@/game-state';
 
+import { KeeperPicker } from './KeeperPicker';
 import { changeKeeper, removePlayer } from '../../game-commands';
 import { formatExitTitle } from '../../player-text';
 import type { GameController } from '../../use-game-controller';
-import { KeeperPicker } from './KeeperPicker';
 
 type Props = { controller: GameController; keeperId: string; outReason?: OutReason };
 

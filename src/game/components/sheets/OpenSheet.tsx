@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { GameSheet } from '../../game-sheet';
-import type { GameController } from '../../use-game-controller';
 import { CancelGameSheet } from './CancelGameSheet';
 import { CatchUpSheet } from './CatchUpSheet';
 import { ConfirmClockSheet } from './ConfirmClockSheet';
@@ -15,6 +13,8 @@ import { ReplacementSheet } from './ReplacementSheet';
 import { RotationSheet } from './RotationSheet';
 import { SetClockSheet } from './SetClockSheet';
 import { SubstituteSheet } from './SubstituteSheet';
+import type { GameSheet } from '../../game-sheet';
+import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; sheet: GameSheet };
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Sheet, Shirt } from '@/components/ui';
 import { getPlayerStats, isPlayOver } from '@/game-state';
 
-import { formatPlayerPosition, getShirtVariant } from '../../player-text';
-import type { GameController } from '../../use-game-controller';
 import { PlayerActions } from './PlayerActions';
 import { PlayerFigures } from './PlayerFigures';
+import { formatPlayerPosition, getShirtVariant } from '../../player-text';
+import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; playerId: string };
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Sheet } from '@/components/ui';
 import { getLineup, getPlayer, substitutePlayer } from '@/game-state';
 
-import type { GameController } from '../../use-game-controller';
 import { CandidatePicker } from './CandidatePicker';
+import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; playerId: string };
 

@@ -1,0 +1,34 @@
+import { START_TIME_MS } from '@tests/support/stored-data';
+
+const LONG_FIRST_NAMES = [
+  'Maximiliana',
+  'Bartholomew',
+  'Christopher',
+  'Constantine',
+  'Alexandrina',
+];
+
+/** The layout limits at once: 7 pairs, 30-character names and a 240:00 clock. */
+export const LARGE_GAME_OPTIONS = {
+  teamName: 'Harbour Hawks Under Fourteens Division 2',
+  onFieldCount: 11,
+  lengthSec: 14_400,
+  players: Array.from({ length: 18 }, (_, index) => ({
+    id: `player-${index}`,
+    name: `${LONG_FIRST_NAMES[index % LONG_FIRST_NAMES.length]} Featherstonehaughs`,
+    number: 10 + index * 5,
+    nonRotating: false,
+    position: index < 11 ? 'field' : 'bench',
+  })),
+};
+
+/** Opens a game that has a keeper and has followed its plan, unless options say otherwise. */
+export function launchGame(app, createGame, options = {}) {
+  const game = createGame({ hasKeeper: true, followsPlan: true, nowMs: START_TIME_MS, ...options });
+  return app.launch({ storedData: { activeGame: { game } } });
+}
+
+export async function chooseMenuItem(app, name) {
+  await app.pressButton('Game menu');
+  await app.pressButton(name);
+}
