@@ -17,11 +17,7 @@ export function useTeamNavigation(): TeamNavigation {
   const runGuarded = useLimitGuard();
 
   function openNewTeam(): void {
-    runGuarded(() => {
-      const limit = checkNewTeam();
-      if (!limit) navigation.navigate('NewTeam');
-      return limit;
-    });
+    runGuarded(checkNewTeam, () => navigation.navigate('NewTeam'));
   }
 
   function openTeam(team: Team): void {

@@ -35,5 +35,8 @@ export function getActivePlayers(team: Pick<Team, 'players'>): Player[] {
 export function formatTeamSubtitle(team: Team): string {
   const playerCount = getActivePlayers(team).length;
   const playerText = playerCount === 0 ? 'No players yet' : formatCount(playerCount, 'player');
-  return team.sport === '' ? playerText : `${team.sport} · ${playerText}`;
+  if (team.sport === '') return playerText;
+
+  // No-break spaces make a narrow card wrap after the sport.
+  return `${team.sport} · ${playerText.replaceAll(' ', '\u00A0')}`;
 }

@@ -4,6 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '@/navigation';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 type ExitConfirmation = {
   isConfirming: boolean;
   confirmExit: () => void;
@@ -12,8 +14,14 @@ type ExitConfirmation = {
   exitScreen: (action: NavigationAction) => void;
 };
 
-/** Defers any navigation that removes the screen while it has unsaved input. */
-export function useExitConfirmation(hasUnsavedInput: boolean): ExitConfirmation {
+/**
+ * Defers any navigation that removes the screen while it has unsaved input.
+ * If onBack is given, it handles the back button and the back gesture instead.
+ */
+export function useExitConfirmation(
+  hasUnsavedInput: boolean,
+  onBack?: () => void,
+): ExitConfirmation {
   const navigation = useAppNavigation();
   const [deferredAction, setDeferredAction] = useState<NavigationAction>();
   const isExitAllowed = useRef(false);
@@ -21,10 +29,12 @@ export function useExitConfirmation(hasUnsavedInput: boolean): ExitConfirmation 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isExitAllowed.current) {
       navigation.dispatch(data.action);
-      return;
+    } else if (onBack && BACK_ACTION_TYPES.includes(data.action.type)) {
+      onBack();
+    } else {
+      Keyboard.dismiss();
+      setDeferredAction(data.action);
     }
-    Keyboard.dismiss();
-    setDeferredAction(data.action);
   });
 
   function exitScreen(action: NavigationAction): void {

@@ -40,11 +40,10 @@ export function AddPlayerSheet({ team, onClose }: Props): ReactElement {
     const details = form.parseValues();
     if (!details) return;
 
-    runGuarded(() => {
-      const limit = addPlayers(team.id, [details]);
-      if (!limit) prepareNextPlayer(details.name);
-      return limit;
-    });
+    runGuarded(
+      () => addPlayers(team.id, [details]),
+      () => prepareNextPlayer(details.name),
+    );
   }
 
   const players = getActivePlayers(team);

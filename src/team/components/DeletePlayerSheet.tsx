@@ -18,13 +18,13 @@ export function DeletePlayerSheet({ team, player, onDeleted, onClose }: Props): 
     checkAddPlayers(useLimitContext(), team, getActivePlayers(team).length) === 'playerLimit';
 
   function confirmDeletion(): void {
-    runGuarded(() => {
-      const limit = deletePlayer(team.id, player.id);
-      if (limit) return limit;
-      onDeleted();
-      showToast({ title: `${player.name} deleted` });
-      return undefined;
-    });
+    runGuarded(
+      () => deletePlayer(team.id, player.id),
+      () => {
+        onDeleted();
+        showToast({ title: `${player.name} deleted` });
+      },
+    );
   }
 
   return (

@@ -26,11 +26,7 @@ export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement 
     const details = form.parseValues();
     if (!details) return;
 
-    runGuarded(() => {
-      const limit = updatePlayer(team.id, player.id, details);
-      if (!limit) onClose();
-      return limit;
-    });
+    runGuarded(() => updatePlayer(team.id, player.id, details), onClose);
   }
 
   if (isDeleting) {

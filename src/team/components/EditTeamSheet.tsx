@@ -20,11 +20,7 @@ export function EditTeamSheet({ team, onClose }: Props): ReactElement {
     const details = form.parseValues();
     if (!details) return;
 
-    runGuarded(() => {
-      const limit = updateTeamDetails(team.id, details);
-      if (!limit) onClose();
-      return limit;
-    });
+    runGuarded(() => updateTeamDetails(team.id, details), onClose);
   }
 
   return (

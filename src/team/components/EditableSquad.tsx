@@ -20,11 +20,10 @@ export function EditableSquad({ team, onOpenSheet }: Props): ReactElement {
   const playerCount = getActivePlayers(team).length;
 
   function openAddPlayer(): void {
-    runGuarded(() => {
-      const limit = checkNewPlayers(team.id, 1);
-      if (!limit) onOpenSheet({ type: 'addPlayer' });
-      return limit;
-    });
+    runGuarded(
+      () => checkNewPlayers(team.id, 1),
+      () => onOpenSheet({ type: 'addPlayer' }),
+    );
   }
 
   const pasteAction = {

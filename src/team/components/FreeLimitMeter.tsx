@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText, Card, Icon, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
@@ -21,8 +20,8 @@ export function FreeLimitMeter({ playerCount }: Props): ReactElement {
       <Notice
         tone="warning"
         icon="people"
-        title={`Free games take up to ${FREE_PLAYER_LIMIT} players`}
-        message={`All ${playerCount} stay in your squad.`}
+        title="Over the free limit"
+        message={`Free games take up to ${FREE_PLAYER_LIMIT} players. All ${playerCount} stay in your squad.`}
         action={upgradeAction}
       />
     );

@@ -24,11 +24,10 @@ export function NewTeamScreen(): ReactElement {
     const details = form.parseValues();
     if (!details) return;
 
-    runGuarded(() => {
-      const limit = addTeam(teamId, details);
-      if (!limit) exitScreen(StackActions.replace('Team', { teamId }));
-      return limit;
-    });
+    runGuarded(
+      () => addTeam(teamId, details),
+      () => exitScreen(StackActions.replace('Team', { teamId })),
+    );
   }
 
   return (

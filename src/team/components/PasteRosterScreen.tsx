@@ -25,6 +25,7 @@ export function PasteRosterScreen({
   const [step, setStep] = useState<'text' | 'preview'>('text');
   const { isConfirming, confirmExit, cancelExit, exitScreen } = useExitConfirmation(
     text.trim() !== '',
+    step === 'preview' ? () => setStep('text') : undefined,
   );
 
   function submitPlayers(players: readonly RosterPlayer[]): void {

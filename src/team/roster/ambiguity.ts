@@ -1,4 +1,4 @@
-import type { FreeRow } from './free-row';
+import { isRecord, type FreeRow } from './free-row';
 
 /** "Ava 4, Noah 7" and "Ava, Noah and Mia" are lists whatever the other rows contain. */
 function isEvidentList({ nameCells }: FreeRow): boolean {
@@ -14,7 +14,9 @@ function isEvidentList({ nameCells }: FreeRow): boolean {
 export function isAmbiguousRow(row: FreeRow, allRows: readonly FreeRow[]): boolean {
   const nameCount = row.nameCells.length;
   if (nameCount < 2) return false;
-  if (row.numberCells.length > 0 || row.hasDetailCells) return true;
+
+  const recordCount = allRows.filter(isRecord).length;
+  if (isRecord(row) || recordCount > allRows.length / 2) return true;
   if (isEvidentList(row)) return false;
 
   const sameShapeCount = allRows.filter((other) => other.nameCells.length === nameCount).length;

@@ -51,3 +51,8 @@ export function readFreeRow(text: string): FreeRow {
     hasDetailCells: playerCells.length < cells.length,
   };
 }
+
+/** Whether row has a column besides its names, as a spreadsheet's row for one player does. */
+export function isRecord(row: FreeRow): boolean {
+  return row.numberCells.length > 0 || row.hasDetailCells;
+}

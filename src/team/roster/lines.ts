@@ -19,7 +19,7 @@ const UNCLOSED_QUOTED_CELL = /(?:^|[\t,;])"(?:[^"]|"")*$/;
 const QUOTED_CELL_END = /^(?:[^"]|"")*"(?:[\t,;]|$)/;
 
 /** A blank line, a horizontal rule, a row of empty cells or Excel's "sep=;" directive. */
-const LINE_WITHOUT_CONTENT = /^(?:sep=)?[\s,;|":=_*–—-]*$/;
+const LINE_WITHOUT_CONTENT = /^(?:sep=)?[\s,;|":=_*`–—-]*$/;
 
 export function splitLines(text: string): string[] {
   return text.trimEnd().split(LINE_BREAK);

@@ -74,7 +74,9 @@ export function parseTableRow(text: string, header: TableHeader): Entry {
   );
   if (cells.slice(header.columnCount).some(Boolean)) return createErrorEntry('extraColumns', text);
 
-  const nameText = header.nameIndexes.map((index) => cells[index] ?? '').join(' ');
+  const nameText = header.nameIndexes
+    .map((index) => removeDecorations(cells[index] ?? ''))
+    .join(' ');
   const name = removeDecorations(nameText.replace(ROLE_ANNOTATION, ' '));
   const isNote = cells.filter(Boolean).length === 1 && isProse(cells.join(' '));
   if (isNote || TOTAL_LABEL.test(name)) return createErrorEntry('notPlayer', text);

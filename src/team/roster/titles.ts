@@ -1,8 +1,11 @@
 import { parseEntry } from './entry';
-import { readFreeRow } from './free-row';
+import { isRecord, readFreeRow } from './free-row';
 import { isHeading, isProse } from './headings';
 import { isUnmappedHeader, parseHeader } from './table';
 import type { RosterLine } from './types';
+
+/** Several words, with no digit and no delimiter. */
+const PLAIN_PHRASE = /^ ?[^\s\d,;]+(?: [^\s\d,;]+)+ ?$/;
 
 /** "Players" is a section heading as often as a header, and may have names above it. */
 function isHeaderLine({ text }: RosterLine): boolean {
@@ -27,15 +30,17 @@ export function removeTableTitle(lines: readonly RosterLine[]): RosterLine[] {
   );
 }
 
-/** Returns a first line such as "Harbour Hawks" above "Players" or above a list with markers. */
+function isListItem(line: RosterLine): boolean {
+  return line.hasListMarker || isRecord(readFreeRow(line.text));
+}
+
+/** Returns a first line such as "Harbour Hawks" above "Players", or above bullets or columns. */
 export function findListTitle(lines: readonly RosterLine[]): RosterLine | undefined {
   const [firstLine, ...laterLines] = lines;
-  const isPlainPhrase =
-    firstLine && !firstLine.hasListMarker && /^[^\d,]+ [^\d,]+$/.test(firstLine.text.trim());
-  if (!isPlainPhrase) return undefined;
+  if (!firstLine || firstLine.hasListMarker) return undefined;
+  if (!PLAIN_PHRASE.test(firstLine.text)) return undefined;
   if (parseHeader(laterLines[0]?.text ?? '')) return firstLine;
 
-  const listLines = laterLines.filter(({ text }) => !isProse(text) && !isHeading(text));
-  const isMarkedList = listLines.length > 1 && listLines.every((line) => line.hasListMarker);
-  return isMarkedList ? firstLine : undefined;
+  const playerLines = laterLines.filter(({ text }) => !isProse(text) && !isHeading(text));
+  return playerLines.length > 1 && playerLines.every(isListItem) ? firstLine : undefined;
 }
