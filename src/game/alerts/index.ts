@@ -1,0 +1,2 @@
+export { NotificationHint } from './components/NotificationHint';
+export { useGameAlerts } from './use-game-alerts';
