@@ -109,11 +109,12 @@ export function endGame(game: Game, nowMs: number): Game {
     if (!hasKickedOff(current) || current.state === 'finished') return current;
 
     const elapsedSec = getCurrentSec(current);
+    const settled = skipOverdueRotations(current);
     return {
-      ...stopClock(current, 'finished'),
+      ...stopClock(settled, 'finished'),
       elapsedSec,
       periodEndTimesSec: current.periodEndTimesSec.map((endSec) => Math.min(endSec, elapsedSec)),
-      rotations: getClosedRotations(skipOverdueRotations(current)),
+      rotations: getClosedRotations(settled),
       isKeeperChosen: true,
       undoStack: [],
     };

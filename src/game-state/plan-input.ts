@@ -13,6 +13,7 @@ import { isRotating } from './lineup';
 import { getBreakTimesSec, getGameLengthSec } from './periods';
 import { getPendingKeeperSwap } from './planned-keeper';
 import { getFieldRatio, getPlanningSec, getPlayerTimes, type PlayerTime } from './played-time';
+import { getClosedRotations } from './rotations';
 import type { Game, Rotation } from './schema';
 
 function getPlanMode({ planMode, periodSec, subsPerRotation }: GameConfig): PlanMode {
@@ -48,9 +49,17 @@ function getKeeperChange(
   const goalTimeWeight = game.config.countsGoalTime ? 1 : getFieldRatio(times);
   return {
     ...swap,
+    outgoingTieBreakRank: outgoingTime.player.tieBreakRank,
     outgoingPlayedSec: getPlanningSec(outgoingTime) + (swap.atSec - startSec) * goalTimeWeight,
     incomingCreditSec: (getGameLengthSec(game) - swap.atSec) * goalTimeWeight,
   };
+}
+
+/** Keeps custom mode from repeating a row that was ticked off or skipped ahead of its time. */
+function getLastDueSec(game: Game, startSec: number): number | undefined {
+  const dueSec = getClosedRotations(game).pop()?.dueSec;
+  // A row more than one period ahead was closed before the clock was set back.
+  return dueSec !== undefined && dueSec <= startSec + game.config.periodSec ? dueSec : undefined;
 }
 
 /** Returns the planner's input for the time after startSec, given the lineup after game.events. */
@@ -62,11 +71,12 @@ export function createPlanInput(game: Game, startSec: number): PlanInput {
   return {
     lengthSec,
     elapsedSec: startSec,
-    breakTimesSec: breakTimesSec.filter((timeSec) => timeSec > startSec && timeSec < lengthSec),
+    breakTimesSec: breakTimesSec.filter((timeSec) => ![0, startSec, lengthSec].includes(timeSec)),
     warnLeadSec: game.config.warnLeadSec,
     mode: getPlanMode(game.config),
     players: getPlanPlayers(times),
     keeperChange: getKeeperChange(game, times, startSec),
+    lastDueSec: getLastDueSec(game, startSec),
   };
 }
 

@@ -87,8 +87,16 @@ export function recalculatePlanAfter(
   if (startSec >= getGameLengthSec(game)) return replacePlan(game, keptRotations);
 
   const input = createPlanInput(projectGame(game, keptRotations, startSec), startSec);
-  const fixedRotations = getManualRotations(game).filter(({ dueSec }) => dueSec > startSec);
-  const plan = buildRotationPlan({ ...input, fixedRotations });
+  const lastDueSec = keptRotations[keptRotations.length - 1]?.dueSec ?? startSec;
+  const plan = buildRotationPlan({
+    ...input,
+    // The planner may use any break at short notice, even one that is seconds after lastDueSec.
+    breakTimesSec: input.breakTimesSec.filter(
+      (timeSec) => timeSec < startSec || timeSec - lastDueSec >= MIN_INTERVAL_SEC,
+    ),
+    fixedRotations: getManualRotations(game).filter(({ dueSec }) => dueSec > startSec),
+    lastDueSec,
+  });
   return replacePlan(game, [...keptRotations, ...createRotations(game, plan)]);
 }
 
@@ -108,7 +116,7 @@ export function recalculatePlan(game: Game): Game {
   const plan = buildRotationPlan({
     ...input,
     breakTimesSec: canRotateAtOnce(game)
-      ? [currentSec, ...input.breakTimesSec]
+      ? [...input.breakTimesSec, currentSec].sort((a, b) => a - b)
       : input.breakTimesSec,
     fixedRotations: getFixedRotations(game),
   });

@@ -157,6 +157,9 @@ export type ScenarioStep = { before: Game; action: GameAction; game: Game; nowMs
 /** The default weight is 5. Nothing applies after endGame, and little while the clock stands. */
 const ACTION_WEIGHTS: Partial<Record<ActionType, number>> = {
   endGame: 1,
+  toggleAutoComplete: 2,
+  backdateRotation: 10,
+  catchUpRotations: 15,
   startClock: 20,
   completeRotation: 15,
   undoLastAction: 15,
@@ -204,8 +207,9 @@ const optionsArbitrary: fc.Arbitrary<GameOptions> = fc
   .map(({ secondKeeperPosition: position, ...options }) => {
     if (position === null) return options;
     const secondKeeper = createPlayer('Max', { nonRotating: true, position });
-    const onFieldCount = options.onFieldCount + (position === 'field' ? 1 : 0);
-    return { ...options, onFieldCount, players: [...createPlayers(options), secondKeeper] };
+    const players = [...createPlayers(options), secondKeeper];
+    const onFieldCount = players.filter((player) => player.position === 'field').length;
+    return { ...options, onFieldCount, players };
   });
 
 /** A random game and a random sequence of all transitions, with time passing in between. */

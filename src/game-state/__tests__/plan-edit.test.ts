@@ -47,6 +47,16 @@ describe('editRotation', () => {
     });
   });
 
+  test('does not repeat a custom row that is moved 2 min earlier', () => {
+    const customGame = createReadyGame({ planMode: 'custom', periodSec: 600 });
+
+    expect(getPlannedDueSecs(applyEdit(customGame, 0, { dueSec: 480 }))).toEqual([480, 1200, 1800]);
+  });
+
+  test('adds no row at a break that is 10 s after the edited row', () => {
+    expect(getPlannedDueSecs(applyEdit(readyGame, 2, { dueSec: 1190 }))).not.toContain(1200);
+  });
+
   test('can be undone during the game', () => {
     const paused = createPausedGame({ elapsedSec: 100 });
 

@@ -109,6 +109,12 @@ describe('completeRotation', () => {
     expect(getPlannedDueSecs(game)[0]).toBeGreaterThanOrEqual(650);
   });
 
+  test('does not repeat a custom row that is ticked off 3 min early', () => {
+    const game = createPausedGame({ planMode: 'custom', periodSec: 600, elapsedSec: 420 });
+
+    expect(getPlannedDueSecs(completeRotation(game, NOW_MS))).toEqual([1200, 1800]);
+  });
+
   test('applies one rotation for two taps 200 ms apart', () => {
     const game = completeRotation(createRunningGame({ elapsedSec: 300 }), NOW_MS);
 
