@@ -65,6 +65,7 @@ export function assertPlanInput(input: PlanInput): void {
   input.fixedRotations?.forEach(({ dueSec }, index) =>
     assertFinite(`fixedRotations[${index}].dueSec`, dueSec),
   );
+  assertFinite('lastDueSec', input.lastDueSec ?? 0);
   assertMode(input.mode);
   assertPlayers(input.players);
   if (input.keeperChange) assertKeeperChange(input, input.keeperChange);

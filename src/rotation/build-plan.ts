@@ -10,7 +10,7 @@ import { isRankedPlanBetter, removeRanks, shouldApplyRanks } from './season-rank
 import type { PlanInput, PlannedRotation } from './types';
 
 function buildModePlan(input: PlanInput): PlannedRotation[] {
-  const context = createPlanContext({ ...input, fixedRotations: selectFixedRotations(input) });
+  const context = createPlanContext(input);
   if (input.mode.type === 'equal' || input.mode.type === 'fewestRotations') {
     return continueKickOffPlan(context) ?? searchPlan(context);
   }
@@ -27,8 +27,9 @@ export function buildRotationPlan(input: PlanInput): PlannedRotation[] {
   const fieldCount = getFieldCount(input);
   if (fieldCount === 0 || fieldCount === input.players.length) return [];
 
-  const plan = buildModePlan(removeRanks(input));
-  if (!shouldApplyRanks(input, plan)) return plan;
-  const rankedPlan = buildModePlan(input);
+  const playableInput = { ...input, fixedRotations: selectFixedRotations(removeRanks(input)) };
+  const plan = buildModePlan(removeRanks(playableInput));
+  if (!shouldApplyRanks(playableInput, plan)) return plan;
+  const rankedPlan = buildModePlan(playableInput);
   return isRankedPlanBetter(input, rankedPlan, plan) ? rankedPlan : plan;
 }

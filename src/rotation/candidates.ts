@@ -4,9 +4,12 @@ import { createMovableSlotSource, getMaxIntervalSec } from './movable-slots';
 import type { Schedule } from './schedule';
 import { simulateSchedule } from './simulation';
 
+/** How many intervals a plan may add to the pace of one interval per player per game. */
 const EXTRA_INTERVAL_COUNT = 4;
-const MIN_INTERVAL_COUNT_STEP = 0.5;
-const MAX_PERIOD_COUNT = 14;
+
+/** More steps cost time in proportion and gain under 1 s of spread on average. */
+const MAX_STEP_COUNT = 8;
+const MIN_STEP = 0.5;
 
 /**
  * earlyStart has its first rotation as soon as allowed. longStints gives up some evenness to
@@ -26,7 +29,7 @@ export function getIntervalCounts(context: PlanContext): number[] {
   const equalCount = Math.min(remainingSec / equalPeriodSec, maxCount);
   const minCount = mode.type === 'equal' ? Math.max(1, Math.floor(equalCount / 2)) : 1;
 
-  const step = Math.max(MIN_INTERVAL_COUNT_STEP, (maxCount - minCount) / MAX_PERIOD_COUNT);
+  const step = Math.max(MIN_STEP, (maxCount - minCount) / MAX_STEP_COUNT);
   const counts: number[] = [];
   for (let count = minCount; count <= maxCount; count += step) counts.push(count);
   return counts;

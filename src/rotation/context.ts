@@ -1,5 +1,5 @@
-import { getFieldCount, getMaxSubsPerRotation } from './limits';
-import { getUsableBreakTimesSec } from './spacing';
+import { getFieldCount, getMaxSubsPerRotation, MIN_INTERVAL_SEC } from './limits';
+import { getFixedTimesSec, getUsableBreakTimesSec } from './spacing';
 import { getLevelSec, getTargetSecs } from './targets';
 import type { PlanInput } from './types';
 
@@ -9,6 +9,7 @@ export type PlanContext = PlanInput & {
   /** The longest period at which the queue rule splits a whole game evenly. */
   equalPeriodSec: number;
   levelSec: number;
+  /** The targets that are still reachable once the first rotation has had its notice. */
   targetSecs: ReadonlyMap<string, number>;
   usableBreakTimesSec: readonly number[];
   /** The usable breaks at which every candidate plan has a slot. */
@@ -21,6 +22,21 @@ function getGcd(a: number, b: number): number {
   return b === 0 ? a : getGcd(b, a % b);
 }
 
+/** Returns input at the earliest time at which the lineup can change. */
+function advanceToFirstChange(input: PlanInput, breakTimesSec: readonly number[]): PlanInput {
+  const changeSec = Math.min(
+    input.elapsedSec + MIN_INTERVAL_SEC,
+    input.keeperChange?.atSec ?? input.lengthSec,
+    ...breakTimesSec,
+    ...getFixedTimesSec(input),
+  );
+  const players = input.players.map((player) => {
+    const addedSec = player.position === 'field' ? changeSec - input.elapsedSec : 0;
+    return { ...player, playedSec: player.playedSec + addedSec };
+  });
+  return { ...input, elapsedSec: changeSec, players };
+}
+
 export function createPlanContext(input: PlanInput): PlanContext {
   const fieldCount = getFieldCount(input);
   const playerCount = input.players.length;
@@ -31,7 +47,7 @@ export function createPlanContext(input: PlanInput): PlanContext {
     maxPairCount,
     equalPeriodSec: (input.lengthSec * getGcd(playerCount, maxPairCount)) / playerCount,
     levelSec: getLevelSec(input),
-    targetSecs: getTargetSecs(input),
+    targetSecs: getTargetSecs(advanceToFirstChange(input, usableBreakTimesSec)),
     usableBreakTimesSec,
     pinnedBreakTimesSec: usableBreakTimesSec.filter((sec) => sec === input.keeperChange?.atSec),
   };

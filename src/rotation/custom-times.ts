@@ -7,12 +7,13 @@ function isNearestGridTime(gridSec: number, timeSec: number, periodSec: number):
   return timeSec > gridSec - periodSec / 2 && timeSec <= gridSec + periodSec / 2;
 }
 
-/** Returns the multiples of periodSec that no fixed rotation replaces, moved to nearby breaks. */
+/** Returns the multiples of periodSec that no other row has replaced, moved to nearby breaks. */
 function getGridTimesSec(input: PlanInput, periodSec: number): number[] {
   const breakTimesSec = getBreakDueTimesSec(input);
   const fixedTimesSec = getFixedTimesSec(input);
   const timesSec: number[] = [];
   for (let gridSec = periodSec; gridSec < input.lengthSec; gridSec += periodSec) {
+    if (gridSec - periodSec / 2 < (input.lastDueSec ?? 0)) continue;
     if (fixedTimesSec.some((fixedSec) => isNearestGridTime(gridSec, fixedSec, periodSec))) continue;
     const breakSec = breakTimesSec.find(
       (timeSec) =>

@@ -31,17 +31,31 @@ function buildExactPlan(context: PlanContext, rule: IntervalRule): PlannedRotati
   return isPlanEven(context, plan) ? plan : undefined;
 }
 
+/** Keeps the interval count of periodSec, and divides the time between two boundsSec evenly. */
+function createEvenRule(periodSec: number, boundsSec: readonly number[]): IntervalRule {
+  return (slot) => {
+    const startSec = Math.max(...boundsSec.filter((boundSec) => boundSec <= slot.dueSec));
+    const endSec = Math.min(...boundsSec.filter((boundSec) => boundSec > slot.dueSec));
+    const intervalCount = Math.round(endSec / periodSec) - Math.round(startSec / periodSec);
+    return (endSec - startSec) / Math.max(1, intervalCount);
+  };
+}
+
 function buildEqualPlan(context: PlanContext): PlannedRotation[] {
-  const { equalPeriodSec, usableBreakTimesSec, warnLeadSec } = context;
+  const { equalPeriodSec, lengthSec, usableBreakTimesSec, warnLeadSec } = context;
+  if (equalPeriodSec < MIN_INTERVAL_SEC) return searchPlan(context);
   const exactPlan = buildExactPlan(context, () => equalPeriodSec);
   if (exactPlan) return exactPlan;
 
-  // Retiming could not compensate for the moves to breaks. Keep the moves and vary the rest.
+  // Retiming alone could not compensate for the moves to breaks, so select players around them.
   const pinnedBreakTimesSec = usableBreakTimesSec.filter((breakSec) => {
     const nearestDueSec = Math.round(breakSec / equalPeriodSec) * equalPeriodSec;
-    return Math.abs(nearestDueSec - breakSec) <= warnLeadSec;
+    const isRotation = nearestDueSec > 0 && nearestDueSec <= lengthSec - MIN_INTERVAL_SEC;
+    return isRotation && Math.abs(nearestDueSec - breakSec) <= warnLeadSec;
   });
-  return searchPlan({ ...context, pinnedBreakTimesSec });
+  const pinnedContext = { ...context, pinnedBreakTimesSec };
+  const rule = createEvenRule(equalPeriodSec, [0, ...pinnedBreakTimesSec, lengthSec]);
+  return buildExactPlan(pinnedContext, rule) ?? searchPlan(pinnedContext);
 }
 
 function buildFewestRotationsPlan(context: PlanContext): PlannedRotation[] {
@@ -58,8 +72,6 @@ function buildFewestRotationsPlan(context: PlanContext): PlannedRotation[] {
 
 /** Plans a whole game in equal or fewestRotations mode, with no fixed rows and no keeper change. */
 export function buildKickOffPlan(context: PlanContext): PlannedRotation[] {
-  // equalPeriodSec is also the shortest interval of the exact fewestRotations plan.
-  if (context.equalPeriodSec < MIN_INTERVAL_SEC) return searchPlan(context);
   return context.mode.type === 'equal'
     ? buildEqualPlan(context)
     : buildFewestRotationsPlan(context);

@@ -63,12 +63,15 @@ export function applyKeeperChange(context: PlanContext, lineup: Lineup, timeSec:
   return { field: lineup.field.map(replaceKeeper), bench: lineup.bench.map(replaceKeeper) };
 }
 
+/** Appends the swapped players, which leaves both lists nearly sorted for the next rotation. */
 export function applyPairs(lineup: Lineup, pairs: readonly Pair[]): Lineup {
   const field = lineup.field.slice();
   const bench = lineup.bench.slice();
   for (const { off, on } of pairs) {
-    field[field.indexOf(off)] = on;
-    bench[bench.indexOf(on)] = off;
+    field.splice(field.indexOf(off), 1);
+    bench.splice(bench.indexOf(on), 1);
+    field.push(on);
+    bench.push(off);
   }
   return { field, bench };
 }

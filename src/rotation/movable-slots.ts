@@ -34,16 +34,19 @@ function findAutomaticSlot(
   if (preferredSec > limitSec - MIN_INTERVAL_SEC / 2) return undefined;
 
   // Movable times are rounded later, which keeps the gaps between them but not beside other times.
-  const isMovable = slot.type === 'movable';
-  const minSec = (isMovable ? slot.dueSec : ceilToStep(slot.dueSec)) + MIN_INTERVAL_SEC;
+  const startSec = slot.type === 'movable' ? slot.dueSec : ceilToStep(slot.dueSec);
+  const minSec = startSec + MIN_INTERVAL_SEC;
   const maxSec = floorToStep(limitSec) - MIN_INTERVAL_SEC;
   const hasRoom = minSec <= maxSec;
   const movableSec = hasRoom ? clamp(preferredSec, minSec, maxSec) : Infinity;
 
-  const radiusSec = Math.max(context.warnLeadSec, Math.abs(movableSec - preferredSec));
   const breakSec = context.usableBreakTimesSec.find((timeSec) => {
-    const isLateEnough = isMovable ? timeSec >= minSec : isAfterSlot(timeSec, slot);
-    return isLateEnough && timeSec < limitSec && Math.abs(timeSec - preferredSec) <= radiusSec;
+    if (!isAfterSlot(timeSec, slot) || timeSec >= limitSec) return false;
+    const isNearer = Math.abs(timeSec - preferredSec) <= Math.abs(movableSec - preferredSec);
+    const isWithinLead = Math.abs(timeSec - movableSec) <= context.warnLeadSec;
+    // A rotation just before a break would leave the next one no room to move to that break.
+    const isJustBefore = movableSec < timeSec && timeSec - movableSec < MIN_INTERVAL_SEC;
+    return isNearer || isWithinLead || isJustBefore;
   });
   if (breakSec !== undefined) return { type: 'pinned', dueSec: breakSec };
   return hasRoom ? { type: 'movable', dueSec: movableSec } : undefined;

@@ -4,7 +4,7 @@ import { MIN_INTERVAL_SEC } from './limits';
 import { addBenchTime, type Interval, type Schedule } from './schedule';
 import { ceilToStep, floorToStep, roundToStep, STEP_SEC } from './spacing';
 
-const FINE_SWEEP_COUNT = 20;
+const FINE_SWEEP_COUNT = 14;
 const STEP_SWEEP_COUNT = 6;
 
 /** An interval and its working length, which is written back by applyDurations. */

@@ -8,7 +8,7 @@ import { getRotations, type Schedule } from './schedule';
 import type { PlannedRotation } from './types';
 
 const SCREENING_SWEEP_COUNT = 3;
-const FINALIST_COUNT = 4;
+const FINALIST_COUNT = 3;
 
 /** Returns roughly retimed candidates, lowest cost first. */
 function screenCandidates(context: PlanContext): Schedule[] {

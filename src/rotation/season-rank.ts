@@ -1,8 +1,8 @@
 import { sum } from '../lib';
+import { createPlanContext } from './context';
 import { MAX_EVEN_SPREAD_SEC } from './limits';
 import { getSpreadSec, projectPlayedSec, projectSpreadSec } from './projection';
 import { STEP_SEC } from './spacing';
-import { getTargetSecs } from './targets';
 import type { PlanInput, PlannedRotation } from './types';
 
 function getRanks({ keeperChange, players }: PlanInput): { id: string; rank: number }[] {
@@ -26,7 +26,7 @@ export function removeRanks(input: PlanInput): PlanInput {
 export function shouldApplyRanks(input: PlanInput, plan: readonly PlannedRotation[]): boolean {
   if (getRanks(input).every(({ rank }) => rank === 0)) return false;
   const playedSecs = projectPlayedSec(input, plan);
-  const deviationsSec = [...getTargetSecs(input)].map(
+  const deviationsSec = [...createPlanContext(input).targetSecs].map(
     ([id, targetSec]) => (playedSecs.get(id) ?? 0) - targetSec,
   );
   return Math.round(getSpreadSec(deviationsSec)) > MAX_EVEN_SPREAD_SEC;
@@ -44,6 +44,9 @@ export function isRankedPlanBetter(
   rankedPlan: readonly PlannedRotation[],
   plan: readonly PlannedRotation[],
 ): boolean {
+  // rankedPlan is empty if its tie order makes a fixed rotation impossible.
+  if (rankedPlan.length === 0) return false;
+
   // Periods may differ by a rounded second, which must not decide who gets the longer share.
   const isAsEven = projectSpreadSec(input, rankedPlan) < projectSpreadSec(input, plan) + STEP_SEC;
   return isAsEven && getRankWeightedSec(input, rankedPlan) <= getRankWeightedSec(input, plan);

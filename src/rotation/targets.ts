@@ -22,29 +22,26 @@ function getPlayerRanges(input: PlanInput): PlayerRange[] {
   return ranges;
 }
 
-function getShareSec(range: PlayerRange, levelSec: number): number {
-  return clamp(levelSec - range.baseSec, 0, range.availableSec);
-}
-
 /** Returns the final playedSec that all unclamped players have in common. */
 export function getLevelSec(input: PlanInput): number {
-  const ranges = getPlayerRanges(input);
-  const fieldSec = getFieldCount(input) * (input.lengthSec - input.elapsedSec);
+  // As the level rises, a player takes time from their lower bound until their upper bound.
+  const bounds = getPlayerRanges(input).flatMap(({ availableSec, baseSec }) => [
+    { boundSec: baseSec, countChange: 1 },
+    { boundSec: baseSec + availableSec, countChange: -1 },
+  ]);
+  bounds.sort((a, b) => a.boundSec - b.boundSec);
 
-  // The sum of the shares is linear between two consecutive bounds.
-  const boundsSec = ranges.flatMap((range) => [range.baseSec, range.baseSec + range.availableSec]);
-  boundsSec.sort((a, b) => a - b);
-
-  let previous = { levelSec: 0, sharedSec: 0 };
-  for (const levelSec of boundsSec) {
-    const sharedSec = sum(ranges.map((range) => getShareSec(range, levelSec)));
-    if (sharedSec > fieldSec) {
-      const slope = (sharedSec - previous.sharedSec) / (levelSec - previous.levelSec);
-      return previous.levelSec + (fieldSec - previous.sharedSec) / slope;
-    }
-    previous = { levelSec, sharedSec };
+  let unassignedSec = getFieldCount(input) * (input.lengthSec - input.elapsedSec);
+  let levelSec = 0;
+  let unclampedCount = 0;
+  for (const { boundSec, countChange } of bounds) {
+    const neededSec = (boundSec - levelSec) * unclampedCount;
+    if (neededSec > unassignedSec) return levelSec + unassignedSec / unclampedCount;
+    unassignedSec -= neededSec;
+    levelSec = boundSec;
+    unclampedCount += countChange;
   }
-  return previous.levelSec;
+  return levelSec;
 }
 
 /**
@@ -53,7 +50,11 @@ export function getLevelSec(input: PlanInput): number {
  */
 export function getTargetSecs(input: PlanInput): Map<string, number> {
   assertPlanInput(input);
-  const ranges = getPlayerRanges(input);
   const levelSec = getLevelSec(input);
-  return new Map(ranges.map((range) => [range.id, range.baseSec + getShareSec(range, levelSec)]));
+  return new Map(
+    getPlayerRanges(input).map(({ availableSec, baseSec, id }) => [
+      id,
+      clamp(levelSec, baseSec, baseSec + availableSec),
+    ]),
+  );
 }

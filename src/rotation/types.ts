@@ -55,6 +55,8 @@ export type PlanInput = {
   players: PlanPlayer[];
   fixedRotations?: FixedRotation[];
   keeperChange?: KeeperChange;
+  /** The dueSec of the last done or skipped row. Custom mode does not plan that row again. */
+  lastDueSec?: number;
 };
 
 /** minSec and maxSec are the inclusive bounds of an acceptable dueSec. */

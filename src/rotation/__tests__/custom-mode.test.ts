@@ -83,6 +83,12 @@ describe('due times', () => {
     expect(planDueTimesSec(input)).toEqual([1200, 1800]);
   });
 
+  test('do not repeat a rotation that was brought forward', () => {
+    const input = createInput({ elapsedSec: 480, lastDueSec: 480, mode: createMode(600) });
+
+    expect(planDueTimesSec(input)).toEqual([1200, 1800]);
+  });
+
   test('lose the grid time that is nearest to a manual row', () => {
     const fixedRotations = [{ dueSec: 480, offIds: ['p1'], onIds: ['p6'] }];
     const input = createInput({ mode: createMode(600), fixedRotations });

@@ -45,6 +45,13 @@ describe('a player who is far above the level', () => {
   });
 });
 
+test('rotates even when 60 s intervals do not fit the time before a break', () => {
+  const format = { playerCount: 18, fieldCount: 12, periodCount: 4, periodMinutes: 7 };
+  const input = injurePlayer(advanceInput(createInput(format), 1083), 'p18');
+
+  expect(planSpreadSec(input)).toBeLessThanOrEqual(180);
+});
+
 test('plans no rotation that would gain only seconds', () => {
   const input = updatePlayers(createInput({ playerCount: 2, fieldCount: 1, elapsedSec: 2000 }), {
     p1: { playedSec: 831 },
