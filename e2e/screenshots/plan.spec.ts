@@ -2,13 +2,14 @@ import { pauseClock } from '@/game-state';
 import { createPausedGame, createReadyGame, NOW_MS } from '@tests/support/game-builders';
 import { createDisruptedGame } from '@tests/support/history-builders';
 import { createGameWithClosedRotations } from '@tests/support/plan-builders';
+import { createReturningCoachData } from '@tests/support/setup-builders';
 
 import { test } from '../support/fixtures';
-import { openLineup } from '../support/lineup';
 import { LONG_NAMES } from '../support/long-names';
 
 async function openPlan(app, options) {
-  await openLineup(app, options);
+  await app.launch({ storedData: createReturningCoachData(options) });
+  await app.pressButton('Play Harbour Hawks');
   await app.pressButton('Build plan');
 }
 
@@ -95,7 +96,7 @@ test('a plan late in the game, with an overdue row and longer names', async ({ a
   ];
   const game = createPausedGame({ names, elapsedSec: 1700, followsPlan: true });
   await openGamePlan(app, { ...game, elapsedSec: 1830 });
-  await app.captureScreen('plan-overdue', 'Show 2 earlier');
+  await app.captureScreen('plan-overdue', 'Show 3 earlier');
 });
 
 test('a plan after an injury and a late arrival', async ({ app, page }) => {

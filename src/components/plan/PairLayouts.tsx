@@ -1,56 +1,61 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Rotation, RotationPair } from '@/game-state';
+import { getRotationPairs, type Game, type GamePlayer, type Rotation } from '@/game-state';
 
 import { AppText } from '../ui';
 import { SideLabel, SIDES, STYLE_BY_SIDE } from './SideLabel';
+import { getMaxPairCount } from './use-pair-layout';
 
-type Props = { pairs: readonly RotationPair[]; status: Rotation['status'] };
+type PlayerNameProps = { player: GamePlayer; status: Rotation['status']; canWrap?: boolean };
 
-function getNameStyle(status: Rotation['status']): {
-  color: 'primary' | 'secondary';
-  className: string;
-} {
-  return {
-    color: status === 'planned' ? 'primary' : 'secondary',
-    className: status === 'skipped' ? 'line-through' : 'no-underline',
-  };
+function PlayerName({ player, status, canWrap = false }: PlayerNameProps): ReactElement {
+  return (
+    <AppText
+      variant={canWrap ? 'captionStrong' : 'label'}
+      color={status === 'planned' ? 'primary' : 'secondary'}
+      numberOfLines={canWrap ? undefined : 1}
+      style={{ textDecorationLine: status === 'skipped' ? 'line-through' : 'none' }}
+    >
+      {player.name}
+    </AppText>
+  );
 }
 
+type Props = { game: Game; rotation: Rotation };
+
 /** Two lines, with each incoming player below the player they replace. */
-export function PairColumns({ pairs, status }: Props): ReactElement {
+export function PairColumns({ game, rotation }: Props): ReactElement {
+  const widthPercent = 100 / getMaxPairCount(game);
   return (
-    <View className="flex-1 flex-row gap-2">
+    <View className="flex-1 flex-row">
       <View>
         {SIDES.map((side) => (
           <SideLabel key={side} side={side} className="grow" />
         ))}
       </View>
-      {pairs.map((pair) => (
-        <View key={pair.off.id} className="flex-1">
-          {SIDES.map((side) => (
-            <AppText key={side} variant="label" numberOfLines={1} {...getNameStyle(status)}>
-              {pair[side].name}
-            </AppText>
-          ))}
-        </View>
-      ))}
+      <View className="flex-1 flex-row">
+        {getRotationPairs(game, rotation).map((pair) => (
+          <View key={pair.off.id} className="pl-2" style={{ width: `${widthPercent}%` }}>
+            <PlayerName player={pair.off} status={rotation.status} />
+            <PlayerName player={pair.on} status={rotation.status} />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 /** One line for each pair, with the incoming player beside the player they replace. */
-export function PairLines({ pairs, status }: Props): ReactElement {
+export function PairLines({ game, rotation }: Props): ReactElement {
+  const pairs = getRotationPairs(game, rotation);
   return (
     <View className="flex-1 flex-row gap-2 py-1">
       {SIDES.map((side) => (
         <View key={side} className="flex-1 gap-px">
           <SideLabel side={side} className="-ml-0.5" />
           {pairs.map((pair) => (
-            <AppText key={pair.off.id} variant="label" numberOfLines={1} {...getNameStyle(status)}>
-              {pair[side].name}
-            </AppText>
+            <PlayerName key={pair.off.id} player={pair[side]} status={rotation.status} />
           ))}
         </View>
       ))}
@@ -59,7 +64,8 @@ export function PairLines({ pairs, status }: Props): ReactElement {
 }
 
 /** Like PairLines at full width, with rules that keep a pair together when its names wrap. */
-export function PairTable({ pairs, status }: Props): ReactElement {
+export function PairTable({ game, rotation }: Props): ReactElement {
+  const pairs = getRotationPairs(game, rotation);
   return (
     <View className="gap-px overflow-hidden rounded-tile border border-border bg-border">
       <View className="flex-row gap-px">
@@ -75,9 +81,7 @@ export function PairTable({ pairs, status }: Props): ReactElement {
         <View key={pair.off.id} className="flex-row gap-px">
           {SIDES.map((side) => (
             <View key={side} className="flex-1 justify-center bg-card px-2.5 py-1.5">
-              <AppText variant="captionStrong" numberOfLines={3} {...getNameStyle(status)}>
-                {pair[side].name}
-              </AppText>
+              <PlayerName player={pair[side]} status={rotation.status} canWrap />
             </View>
           ))}
         </View>

@@ -38,21 +38,19 @@ export function PlanHeadline({ description }: Props): ReactElement {
       <View
         accessible
         aria-label={`${resultText}. ${verdict.label}. ${scheduleText}`}
-        className="flex-row items-center gap-3 px-[18px] py-3"
+        className="px-[18px] pb-2 pt-3"
       >
-        <View>
-          <AppText variant="caption" color="on-scoreboard-secondary">
+        <View className="flex-row items-center justify-between gap-3">
+          <AppText variant="caption" color="on-scoreboard-secondary" className="shrink">
             {isRange ? 'Players get' : 'Everyone plays'}
           </AppText>
-          <View className="h-[50px] justify-center">
-            <Numeral size={isRange ? 35 : 44} color="accent">
-              {isRange ? `${formatDuration(minSec)}–${maxText}` : maxText}
-            </Numeral>
-          </View>
-        </View>
-        <View className="flex-1 items-end gap-1.5">
           <Pill {...verdict} tone={tone} />
-          <AppText variant="caption" color="on-scoreboard-secondary" className="text-right">
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Numeral size={isRange ? 35 : 44} color="accent">
+            {isRange ? `${formatDuration(minSec)}–${maxText}` : maxText}
+          </Numeral>
+          <AppText variant="caption" color="on-scoreboard-secondary" className="py-1">
             {scheduleText}
           </AppText>
         </View>

@@ -43,7 +43,7 @@ export function PlanList({ game, nowMs, onEdit, onReset }: Props): ReactElement 
   const items = useMemo(() => {
     if (tab === 'minutes' || game.rotations.length === 0) return [];
     const timeline = createTimeline(game);
-    const maxClosedCount = Math.floor(ROWS_PER_SCREEN[layout] / 2);
+    const maxClosedCount = Math.floor(ROWS_PER_SCREEN[layout] / 3);
     return isExpanded ? timeline : collapseEarlierRotations(timeline, maxClosedCount);
   }, [game, isExpanded, layout, tab]);
 

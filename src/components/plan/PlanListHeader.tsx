@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getPlannedRotations, hasManualRotations, type Game } from '@/game-state';
+import { getPlannedRotations, getPlanOutline, hasManualRotations, type Game } from '@/game-state';
 import { formatCount } from '@/lib';
 
 import { Notice, SectionHeader, SegmentedControl } from '../ui';
@@ -29,7 +29,7 @@ type Props = {
 function TimelineHeader({ game, onReset }: Pick<Props, 'game' | 'onReset'>): ReactElement {
   if (game.rotations.length === 0) return <NoRotationsCard game={game} />;
 
-  const title = formatCount(game.rotations.length, 'rotation');
+  const title = formatCount(getPlanOutline(game).rotationCount, 'rotation');
   if (hasManualRotations(game)) {
     return (
       <SectionHeader title={title} action={{ label: 'Reset to automatic', onPress: onReset }} />

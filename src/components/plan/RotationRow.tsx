@@ -59,7 +59,7 @@ function CompactContent(props: ContentProps): ReactElement {
       <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
         <TimeLabels {...props} />
       </View>
-      <Pairs pairs={getRotationPairs(game, rotation)} status={rotation.status} />
+      <Pairs game={game} rotation={rotation} />
       <Icon name={status.icon} color={status.color} />
     </View>
   );
@@ -75,7 +75,7 @@ function TableContent(props: ContentProps): ReactElement {
         </View>
         <Icon name={status.icon} color={status.color} />
       </View>
-      <PairTable pairs={getRotationPairs(game, rotation)} status={rotation.status} />
+      <PairTable game={game} rotation={rotation} />
     </View>
   );
 }

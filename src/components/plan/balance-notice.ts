@@ -32,8 +32,15 @@ function formatShortPlayers({ shortPlayers }: PlanBalance): string {
 function getBestPossibleTitle({ config, state }: Game): string {
   if (config.planMode === 'breaksOnly') return 'The fairest split with subs at breaks';
   return state === 'ready'
-    ? 'The fairest split for this game'
-    : 'The fairest split of the time left';
+    ? 'This game can’t be split evenly'
+    : 'Too little time left to even it out';
+}
+
+function explainProportions({ config, players }: Game): string {
+  const excludesGoalTime = !config.countsGoalTime && players.some((player) => player.nonRotating);
+  return excludesGoalTime
+    ? 'Everyone gets an equal share of the time they’re available and not in goal.'
+    : 'Anyone who missed part of the game gets an equal share of the rest.';
 }
 
 /** Explains why the projected times differ. Returns undefined if they are even. */
@@ -48,11 +55,8 @@ export function getBalanceNotice(
     }
     case 'bestPossible':
       return { tone, title: getBestPossibleTitle(game), message: formatShortPlayers(balance) };
-    case 'proportional': {
-      const timeText = game.config.countsGoalTime ? 'they’re here' : 'they’re here and not in goal';
-      const message = `Everyone gets an equal share of the time that ${timeText}.`;
-      return { tone: 'info', title: 'Why the minutes differ', message };
-    }
+    case 'proportional':
+      return { tone: 'info', title: 'Why the minutes differ', message: explainProportions(game) };
     default:
       return undefined;
   }

@@ -14,12 +14,16 @@ const NAME_GAP = 8;
 
 export type PairLayout = 'columns' | 'lines' | 'table';
 
+export function getMaxPairCount({ rotations }: Game): number {
+  return Math.max(0, ...rotations.map(({ offIds }) => offIds.length));
+}
+
 /** Returns the most compact layout that shows the names of every rotation without truncation. */
 export function usePairLayout(game: Game): PairLayout {
   const { width, fontScale } = useWindowDimensions();
   const playerIds = new Set(game.rotations.flatMap(({ offIds, onIds }) => [...offIds, ...onIds]));
   const players = game.players.filter(({ id }) => playerIds.has(id));
-  const maxPairCount = Math.max(0, ...game.rotations.map(({ offIds }) => offIds.length));
+  const maxPairCount = getMaxPairCount(game);
 
   const nameWidth = estimateMaxNameWidth(players, NAME_FONT_SIZE * fontScale) + NAME_GAP;
   const pairsWidth = Math.min(width, MAX_CONTENT_WIDTH) - ROW_INSET - TIME_COLUMN_WIDTH * fontScale;

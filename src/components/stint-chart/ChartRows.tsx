@@ -17,7 +17,10 @@ function RowValues({ row, columnWidths }: Omit<Props, 'lengthSec'>): ReactElemen
       <Numeral size={19} className="text-right" style={{ minWidth: columnWidths.total }}>
         {formatDuration(row.totalSec)}
       </Numeral>
-      <View className="items-end" style={{ minWidth: columnWidths.badge }}>
+      <View
+        className={row.badge ? 'items-end pl-1' : 'items-end'}
+        style={{ minWidth: columnWidths.badge }}
+      >
         {row.badge && <Pill {...row.badge} />}
       </View>
     </>

@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Stint } from '@/game-state';
+import type { OutReason, Stint } from '@/game-state';
 import { formatDuration, sum } from '@/lib';
 
-import { ListCard, ListRow, Numeral, SectionHeader, Shirt } from '../ui';
+import { ListCard, ListRow, Numeral, Pill, SectionHeader, Shirt } from '../ui';
+import { BADGE_BY_OUT_REASON } from './chart-data';
 
-type Keeper = { id: string; name: string; number?: number; stints: readonly Stint[] };
+type Keeper = {
+  id: string;
+  name: string;
+  number?: number;
+  stints: readonly Stint[];
+  outReason?: OutReason;
+};
 
 function formatTotal(stints: readonly Stint[]): string {
   return formatDuration(sum(stints.map(({ startSec, endSec }) => endSec - startSec)));
@@ -21,7 +28,12 @@ function KeeperRow({ keeper }: { keeper: Keeper }): ReactElement {
         leading={<Shirt player={keeper} variant="keeper" />}
         title={keeper.name}
         subtitle={goalText === totalText ? undefined : `${goalText} of it in goal`}
-        trailing={<Numeral size={22}>{totalText}</Numeral>}
+        trailing={
+          <>
+            <Numeral size={22}>{totalText}</Numeral>
+            {keeper.outReason && <Pill {...BADGE_BY_OUT_REASON[keeper.outReason]} />}
+          </>
+        }
       />
     </View>
   );

@@ -7,4 +7,4 @@ export {
 export { KeeperList } from './KeeperList';
 export { StintBar } from './StintBar';
 export { StintChart } from './StintChart';
-export type { ChartBadge, ChartRow, ChartStint } from './types';
+export type { ChartRow, ChartStint } from './types';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SummaryView } from '@/components/summary';
-import { Button, ConfirmSheet, FieldError, Notice } from '@/components/ui';
+import { Button, ConfirmSheet, FieldError, Notice, TouchBlocker } from '@/components/ui';
 import { getGameSummary, type GameSummary } from '@/game-state';
 import { deleteSavedGame, saveGame } from '@/history';
 import { useAppNavigation } from '@/navigation';
@@ -35,6 +35,7 @@ function SummaryFooter({ status, onSave, onDiscard, onDone }: FooterProps): Reac
       <>
         <Notice tone="success" title="Saved to history" message="It counts towards the season." />
         <Button label="Done" onPress={onDone} />
+        <TouchBlocker />
       </>
     );
   }

@@ -45,9 +45,13 @@ export function HistoryRow({ game, onPress, onDeletePress }: Props): ReactElemen
               {resultText}
             </AppText>
           </View>
-          <AppText variant="caption" color="secondary">
-            {timeText} · {playersText} · {lengthText}
-          </AppText>
+          <View className="flex-row flex-wrap gap-x-1">
+            {[`${timeText} ·`, `${playersText} ·`, lengthText].map((text) => (
+              <AppText key={text} variant="caption" color="secondary">
+                {text}
+              </AppText>
+            ))}
+          </View>
         </View>
       </Pressable>
       <IconButton

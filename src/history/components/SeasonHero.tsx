@@ -13,6 +13,7 @@ import { TrendChart } from './TrendChart';
 
 /** More markers than this would touch each other on a phone. */
 const MAX_CHART_GAME_COUNT = 20;
+const MAX_LARGE_HEADLINE_LENGTH = 30;
 
 function formatPlayerHeadline({ player, gameCount, deviationSec }: SeasonTotals): string {
   if (gameCount === 0) return `${player.name} hasn’t played yet`;
@@ -34,6 +35,7 @@ export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElemen
   const headlineTotals =
     selectedTotals ?? squad.find(({ deviationSec }) => getStanding(deviationSec) === 'behind');
   const lineTotals = headlineTotals ?? squad[0];
+  const headline = headlineTotals ? formatPlayerHeadline(headlineTotals) : 'Nobody is behind';
 
   return (
     <Scoreboard className="mt-2 rounded-card pb-3 pl-2 pr-4 pt-3.5">
@@ -42,8 +44,13 @@ export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElemen
           <AppText variant="caption" color="on-scoreboard-secondary">
             After {formatCount(games.length, 'game')}
           </AppText>
-          <AppText role="heading" aria-live="polite" variant="title" color="on-scoreboard">
-            {headlineTotals ? formatPlayerHeadline(headlineTotals) : 'Nobody is behind'}
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'heading' : 'title'}
+            color="on-scoreboard"
+          >
+            {headline}
           </AppText>
         </View>
         {headlineTotals ? (

@@ -59,14 +59,12 @@ export function SeasonRow({
       {isSelected && <View className="absolute bottom-0 left-0 top-0 w-1 bg-accent" />}
       <Shirt player={player} variant={shirtVariant} />
       <View className="flex-1">
-        <AppText variant="label" numberOfLines={2}>
-          {player.name}
-        </AppText>
+        <AppText variant="label">{player.name}</AppText>
         <AppText variant="caption" color="secondary">
           {gameCount === 0 ? 'No games yet' : `${gamesText} · ${minutesText}`}
         </AppText>
       </View>
-      <View className="w-[38%] gap-1 pb-1">
+      <View className="w-[34%] gap-1 pb-1">
         <Numeral
           size={19}
           color={STYLE_BY_STANDING[getStanding(deviationSec)].color}

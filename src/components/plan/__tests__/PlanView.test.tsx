@@ -104,7 +104,7 @@ describe('during the game', () => {
     await launchToGamePlan(createPausedGame({ elapsedSec: 2200, followsPlan: true }));
     expect(screen.queryByLabelText(/^Rotation 1 at/)).toBeNull();
 
-    await pressButton('Show 2 earlier');
+    await pressButton('Show 4 earlier');
 
     expect(screen.getByLabelText(/^Rotation 1 at/)).toBeVisible();
   });

@@ -15,7 +15,7 @@ function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps)
     <View
       accessible
       aria-label={`${player.name} would play ${formatDuration(projectedSec)}, ${changeText}`}
-      className="w-1/3 p-[3px]"
+      className="w-[33.3%] p-[3px]"
     >
       <View className="grow justify-between rounded-control bg-muted px-2.5 py-1.5">
         <AppText variant="captionStrong" numberOfLines={2}>
@@ -34,10 +34,11 @@ function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps)
   );
 }
 
-type Props = { game: Game; editedGame: Game; nowMs: number };
+type Props = { title: string; game: Game; editedGame: Game; nowMs: number };
 
 /** Shows the projected minutes of editedGame and how they differ from those of game. */
 export const MinutesPreview = memo(function MinutesPreview({
+  title,
   game,
   editedGame,
   nowMs,
@@ -50,7 +51,7 @@ export const MinutesPreview = memo(function MinutesPreview({
   return (
     <View className="-mt-3">
       <SectionHeader
-        title="Projected minutes"
+        title={title}
         detail={`Target ${formatDuration(getTeamTargetSec(editedGame))}`}
       />
       <View className="-m-[3px] flex-row flex-wrap">

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { getRotationNumber, type Game, type Rotation } from '@/game-state';
+import { getRotationNumber, type Game, type GamePlayer, type Rotation } from '@/game-state';
 
+import { DiscardFooter, SaveFooter } from './EditorFooters';
 import { MinutesPreview } from './MinutesPreview';
 import { PairFields } from './PairFields';
 import { assignSlot, getCandidates, type PairSlot } from './rotation-draft';
-import { SlotPicker } from './SlotPicker';
+import { SlotPickerSheet } from './SlotPickerSheet';
 import { TimeField } from './TimeField';
 import { useRotationDraft } from './use-rotation-draft';
-import { Sheet } from '../../ui';
-import { DiscardFooter, SaveFooter } from './EditorFooters';
+import { Sheet, TouchBlocker } from '../../ui';
 
 type EditorStep = { type: 'form' } | { type: 'discard' } | { type: 'picker'; slot: PairSlot };
 
@@ -28,7 +28,6 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
   const [title] = useState(() => `Rotation ${getRotationNumber(game, rotation)}`);
   const [step, setStep] = useState<EditorStep>({ type: 'form' });
   const [isTimeValid, setIsTimeValid] = useState(true);
-  const candidates = getCandidates(game, rotation.id);
   const previewGame = preview.ok ? preview.game : game;
 
   function showForm(): void {
@@ -40,33 +39,29 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
     else onClose();
   }
 
+  function selectPlayer(slot: PairSlot, player: GamePlayer): void {
+    updateDraft({ pairs: assignSlot(draft.pairs, slot, player) });
+    showForm();
+  }
+
   function saveDraft(): void {
     const result = submitDraft();
     if (result.ok) onSave(result.game);
   }
 
   if (step.type === 'picker') {
-    const { pairIndex, side } = step.slot;
-    const { dueSec } = previewGame.rotations.find(({ id }) => id === rotation.id) ?? rotation;
     return (
-      <Sheet
-        title={side === 'off' ? 'Who comes off?' : 'Who goes on?'}
-        subtitle={`${title}, with the time played by then`}
-        onClose={showForm}
-      >
-        <SlotPicker
+      <>
+        <SlotPickerSheet
           game={previewGame}
           nowMs={previewMs}
-          dueSec={dueSec}
-          side={side}
-          players={candidates[side]}
-          selectedId={draft.pairs[pairIndex]?.[side].id}
-          onSelect={(player) => {
-            updateDraft({ pairs: assignSlot(draft.pairs, step.slot, player) });
-            showForm();
-          }}
+          draft={draft}
+          slot={step.slot}
+          onSelect={(player) => selectPlayer(step.slot, player)}
+          onClose={showForm}
         />
-      </Sheet>
+        <TouchBlocker key="picker" />
+      </>
     );
   }
 
@@ -83,25 +78,34 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
     );
 
   return (
-    <Sheet
-      title={title}
-      subtitle="Any later rotations adjust to fit."
-      onClose={requestClose}
-      footer={footer}
-    >
-      <TimeField
-        game={game}
-        reading={draft.reading}
-        onChange={(reading) => updateDraft({ reading })}
-        onValidityChange={setIsTimeValid}
-      />
-      <PairFields
-        pairs={draft.pairs}
-        candidates={candidates}
-        onChange={(pairs) => updateDraft({ pairs })}
-        onSlotPress={(slot) => setStep({ type: 'picker', slot })}
-      />
-      <MinutesPreview game={game} editedGame={previewGame} nowMs={previewMs} />
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        subtitle="Any later rotations adjust to fit."
+        onClose={requestClose}
+        footer={footer}
+      >
+        <TimeField
+          game={game}
+          reading={draft.reading}
+          onChange={(reading) => updateDraft({ reading })}
+          onValidityChange={setIsTimeValid}
+        />
+        <PairFields
+          pairs={draft.pairs}
+          candidates={getCandidates(game, rotation.id)}
+          onChange={(pairs) => updateDraft({ pairs })}
+          onSlotPress={(slot) => setStep({ type: 'picker', slot })}
+        />
+        <MinutesPreview
+          title={preview.ok ? 'Projected minutes' : 'Without this edit'}
+          game={game}
+          editedGame={previewGame}
+          nowMs={previewMs}
+        />
+      </Sheet>
+      {/* Removing a pair moves the next pair's button under the finger. */}
+      <TouchBlocker key={draft.pairs.length} />
+    </>
   );
 }

@@ -1,23 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  getClockReading,
-  getPeriodLabel,
-  getPeriodStartSec,
-  type ClockReading,
-  type Game,
-} from '@/game-state';
+import type { ClockReading, Game } from '@/game-state';
 
 import { Card, SegmentedControl, StepperRow } from '../../ui';
+import { getMaxClockSec, getPeriodOptions } from '../clock-entry';
 import { hasPeriodInTime } from '../rotation-text';
 
 const TIME_STEP_SEC = 15;
-
-function getMaxClockSec(game: Game, periodIndex: number): number {
-  if (!game.config.countDown) return game.config.lengthSec;
-  return getClockReading(game, getPeriodStartSec(game, periodIndex), periodIndex).clockSec;
-}
 
 type Props = {
   game: Game;
@@ -28,18 +18,13 @@ type Props = {
 
 /** Enters a rotation's time in the direction of the game's clock. */
 export function TimeField({ game, reading, onChange, onValidityChange }: Props): ReactElement {
-  const periodOptions = game.periodEndTimesSec.map((_, periodIndex) => ({
-    value: periodIndex,
-    label: getPeriodLabel(game.config, periodIndex),
-  }));
-
   return (
     <Card>
       {hasPeriodInTime(game.config) && (
         <View className="px-3.5 pt-3.5">
           <SegmentedControl
             label="Period"
-            options={periodOptions}
+            options={getPeriodOptions(game)}
             value={reading.periodIndex}
             onChange={(periodIndex) => onChange({ ...reading, periodIndex })}
           />
