@@ -1,9 +1,10 @@
 import type { PlanContext } from './context';
 import { getCustomTimesSec } from './custom-times';
 import { createMovableSlotSource } from './movable-slots';
-import type { Schedule } from './schedule';
+import { getRotations, type Schedule } from './schedule';
 import { simulateSchedule } from './simulation';
 import { createPinnedSlotSource, type SlotSource } from './slots';
+import type { PlannedRotation } from './types';
 
 function createBaseSlotSource(context: PlanContext): SlotSource {
   switch (context.mode.type) {
@@ -24,4 +25,9 @@ function createBaseSlotSource(context: PlanContext): SlotSource {
  */
 export function createBaseSchedule(context: PlanContext): Schedule | undefined {
   return simulateSchedule(context, createBaseSlotSource(context));
+}
+
+export function buildBasePlan(context: PlanContext): PlannedRotation[] | undefined {
+  const schedule = createBaseSchedule(context);
+  return schedule && getRotations(schedule);
 }

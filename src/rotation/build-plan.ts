@@ -1,21 +1,25 @@
 import { assertPlanInput } from './assert-input';
-import { createBaseSchedule } from './base-schedule';
+import { buildBasePlan } from './base-schedule';
+import { buildBreaksOnlyPlan } from './breaks-only-plan';
 import { createPlanContext } from './context';
 import { continueKickOffPlan } from './continuation';
 import { selectFixedRotations } from './fixed-rotations';
 import { getFieldCount } from './limits';
-import { getRotations } from './schedule';
 import { searchPlan } from './search';
 import { isRankedPlanBetter, removeRanks, shouldApplyRanks } from './season-rank';
 import type { PlanInput, PlannedRotation } from './types';
 
 function buildModePlan(input: PlanInput): PlannedRotation[] {
   const context = createPlanContext(input);
-  if (input.mode.type === 'equal' || input.mode.type === 'fewestRotations') {
-    return continueKickOffPlan(context) ?? searchPlan(context);
+  switch (input.mode.type) {
+    case 'equal':
+    case 'fewestRotations':
+      return continueKickOffPlan(context) ?? searchPlan(context);
+    case 'breaksOnly':
+      return buildBreaksOnlyPlan(context);
+    case 'custom':
+      return buildBasePlan(context) ?? [];
   }
-  const schedule = createBaseSchedule(context);
-  return schedule ? getRotations(schedule) : [];
 }
 
 /**

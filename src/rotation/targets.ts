@@ -1,4 +1,4 @@
-import { clamp, sum } from '../lib';
+import { clamp } from '../lib';
 import { assertPlanInput } from './assert-input';
 import { getFieldCount } from './limits';
 import type { PlanInput } from './types';

@@ -51,3 +51,12 @@ test('breaksOnly gives the incoming keeper their outfield time before the change
 
   expect(planPlayedSecs(input)).toEqual(Array(8).fill(1800));
 });
+
+test('breaksOnly finds the best split when the keepers’ credits are not whole quarters', () => {
+  const keeperChange = createKeeperChange({ outgoingPlayedSec: 960, incomingCreditSec: 960 });
+  const format = { playerCount: 5, fieldCount: 4, periodCount: 4, periodMinutes: 10 };
+
+  expect(
+    planSpreadSec(createInput({ ...format, mode: { type: 'breaksOnly' }, keeperChange })),
+  ).toBe(360);
+});
