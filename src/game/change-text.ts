@@ -1,3 +1,4 @@
+import { disambiguateNames } from '@/components/player-names';
 import {
   formatGameTime,
   type Game,
@@ -25,7 +26,8 @@ function formatNextSubs(game: Game, { nextDueSec }: GameChange): string | undefi
 
 /** Returns text such as "Kai on for Ava. New target 27:09. Next subs at 13:20." */
 export function formatGameChange(before: Game, after: Game): string | undefined {
-  const change = getGameChange(before, after);
+  const players = disambiguateNames(after.players);
+  const change = getGameChange({ ...before, players }, { ...after, players });
   const { newKeeper, newTargetSec, isPlayingShort } = change;
   const sentences = [
     newKeeper && `${newKeeper.name} in goal.`,

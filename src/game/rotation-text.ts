@@ -1,3 +1,5 @@
+import { formatPair } from '@/components/plan';
+import { disambiguateNames } from '@/components/player-names';
 import {
   formatGameTime,
   type Game,
@@ -37,6 +39,8 @@ export function formatRotationPosition(game: Game, next: NextRotation): string {
 
 /** Returns "Kai on for Ava, Isla on for Noah". */
 export function formatPairs(game: Game, rotation: Rotation): string {
-  const pairs = getRotationPairs(game, rotation);
-  return pairs.map(({ off, on }) => `${on.name} on for ${off.name}`).join(', ');
+  const players = disambiguateNames(game.players);
+  return getRotationPairs({ ...game, players }, rotation)
+    .map(formatPair)
+    .join(', ');
 }

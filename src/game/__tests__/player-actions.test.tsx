@@ -86,6 +86,20 @@ describe('a lineup change', () => {
   });
 });
 
+test.each([
+  ['Ava', 'Sub off now', 740, 'Kai, Played 5:00'],
+  ['Ava', 'Sub on now', 420, 'Leo, Played 7:00'],
+])(
+  'lists the fairest partner of %s first after "%s"',
+  async (name, actionLabel, elapsedSec, expectedLabel) => {
+    await launchGame(createRunningGame, { elapsedSec, followsPlan: true });
+
+    await choosePlayerAction(name, actionLabel);
+
+    expect(screen.getAllByLabelText(/, Played /)[0]).toHaveAccessibleName(expectedLabel);
+  },
+);
+
 describe('an injury with an empty bench', () => {
   beforeEach(async () => {
     await launchGame(createRunningGame, { elapsedSec: 120, playerCount: 5 });

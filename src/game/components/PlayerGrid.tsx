@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import type { Side } from '@/components/plan';
 import { estimateMaxNameWidth } from '@/components/player-names';
 import { SectionHeader } from '@/components/ui';
 import {
@@ -16,7 +17,6 @@ import { clamp, formatDuration } from '@/lib';
 
 import { useLayoutMetrics } from '../layout-metrics';
 import type { GameController } from '../use-game-controller';
-import type { Direction } from './direction-styles';
 import { PlayerTile } from './PlayerTile';
 
 /** Reanimated skips it when the system asks for reduced motion. */
@@ -32,7 +32,7 @@ const SECTIONS = [
   { position: 'unavailable', title: 'Not playing' },
 ] as const;
 
-function getDirection(rotation: Rotation | undefined, playerId: string): Direction | undefined {
+function getSide(rotation: Rotation | undefined, playerId: string): Side | undefined {
   if (rotation?.offIds.includes(playerId)) return 'off';
   return rotation?.onIds.includes(playerId) ? 'on' : undefined;
 }
@@ -63,7 +63,7 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
         <PlayerTile
           stat={stat}
           snapshot={getPlayer(game, playerId)}
-          direction={getDirection(nextRotation, playerId)}
+          side={getSide(nextRotation, playerId)}
           onPress={() => openSheet({ type: 'player', playerId })}
         />
       </Animated.View>

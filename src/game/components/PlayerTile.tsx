@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { type Side, STYLE_BY_SIDE } from '@/components/plan';
 import { AppText, Icon, type IconName, Numeral, Shirt } from '@/components/ui';
 import type { GamePlayer, LineupPlayer, PlayerGameStat } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
 import { formatPlayerPosition, getShirtVariant } from '../player-text';
-import { type Direction, STYLE_BY_DIRECTION } from './direction-styles';
 
 type Marker = { icon: IconName; color: ColorToken };
 
-function getMarker(player: LineupPlayer, direction: Direction | undefined): Marker | undefined {
-  if (direction) return STYLE_BY_DIRECTION[direction];
+function getMarker(player: LineupPlayer, side: Side | undefined): Marker | undefined {
+  if (side) return STYLE_BY_SIDE[side];
   return player.nonRotating ? { icon: 'lock-closed', color: 'secondary' } : undefined;
 }
 
@@ -21,14 +21,14 @@ type Props = {
   /** The entry of game.players. Its identity is stable, so a tick does not redraw the shirt. */
   snapshot: GamePlayer;
   /** The player's part in the next rotation. */
-  direction: Direction | undefined;
+  side: Side | undefined;
   onPress: () => void;
 };
 
-export function PlayerTile({ stat, snapshot, direction, onPress }: Props): ReactElement {
+export function PlayerTile({ stat, snapshot, side, onPress }: Props): ReactElement {
   const { player, playedSec, targetSec } = stat;
   const shirtVariant = getShirtVariant(player);
-  const marker = getMarker(player, direction);
+  const marker = getMarker(player, side);
   const position = formatPlayerPosition(player);
   const playedTime = formatDuration(playedSec);
   const playedPercent = Math.min(100, (100 * playedSec) / Math.max(1, targetSec));
@@ -37,7 +37,7 @@ export function PlayerTile({ stat, snapshot, direction, onPress }: Props): React
   return (
     <Pressable
       role="button"
-      aria-label={direction ? `${label}, ${direction} next` : label}
+      aria-label={side ? `${label}, ${side} next` : label}
       onPress={onPress}
       className="grow rounded-tile border border-border bg-card px-2 pb-0.5 pt-1 active:opacity-70"
     >

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SIDES, STYLE_BY_SIDE } from '@/components/plan';
 import { estimateMaxNameWidth } from '@/components/player-names';
 import { AppText, Icon, Numeral } from '@/components/ui';
 import type { RotationPair } from '@/game-state';
 import { clamp } from '@/lib';
 
 import { useLayoutMetrics } from '../layout-metrics';
-import { DIRECTIONS, STYLE_BY_DIRECTION } from './direction-styles';
 import { RotationSide } from './RotationSide';
 
 const MIN_NAME_SIZE = 15;
 const MAX_NAME_SIZE = 19;
 const LINE_HEIGHT_EM = 1.5;
+const NUMBER_WIDTH_EM = 1.5;
 /** The height that the rows may take before the card would reach the footer. */
 const REGULAR_ROWS_HEIGHT = 230;
 const COMPACT_ROWS_HEIGHT = 180;
@@ -36,19 +37,19 @@ export function RotationPairs({ pairs, isEditable }: Props): ReactElement {
 
   return (
     <View className="flex-row gap-2">
-      {DIRECTIONS.map((direction) => {
-        const { color } = STYLE_BY_DIRECTION[direction];
+      {SIDES.map((side) => {
+        const { color } = STYLE_BY_SIDE[side];
         const editIcon = isEditable && <Icon name="pencil" size={13} color={color} />;
         return (
-          <RotationSide key={direction} direction={direction} trailing={editIcon}>
-            {pairs.map(({ [direction]: player }) => (
+          <RotationSide key={side} side={side} trailing={editIcon}>
+            {pairs.map(({ [side]: player }) => (
               <View key={player.id} className="flex-row items-center">
                 {hasNumbers && (
                   <Numeral
                     allowFontScaling={false}
                     size={fontSize + 2}
                     color={color}
-                    style={{ width: fontSize * 1.45 }}
+                    style={{ minWidth: fontSize * NUMBER_WIDTH_EM, paddingRight: 5 }}
                   >
                     {player.number}
                   </Numeral>

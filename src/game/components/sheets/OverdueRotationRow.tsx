@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Button, Icon, Numeral } from '@/components/ui';
+import { SideLabel, SIDES } from '@/components/plan';
+import { disambiguateNames } from '@/components/player-names';
+import { AppText, Button, Numeral } from '@/components/ui';
 import { formatGameTime, type Game, getRotationPairs, type Rotation } from '@/game-state';
 
 import { formatPairs } from '../../rotation-text';
-import { DIRECTIONS, STYLE_BY_DIRECTION } from '../direction-styles';
 
 type Props = {
   game: Game;
@@ -16,27 +17,19 @@ type Props = {
 
 export function OverdueRotationRow({ game, rotation, onSelect }: Props): ReactElement {
   const time = formatGameTime(game, rotation.dueSec);
-  const pairs = getRotationPairs(game, rotation);
+  const pairs = getRotationPairs({ ...game, players: disambiguateNames(game.players) }, rotation);
   return (
     <View className="flex-row items-center gap-3 px-3.5 pb-2.5 pt-2">
       <View accessible aria-label={`${time}, ${formatPairs(game, rotation)}`} className="flex-1">
         <Numeral size={22}>{time}</Numeral>
-        {DIRECTIONS.map((direction) => {
-          const { label, icon, color } = STYLE_BY_DIRECTION[direction];
-          return (
-            <View key={direction} className="flex-row items-start">
-              <View className="min-w-11 flex-row items-center gap-0.5 pr-1">
-                <Icon name={icon} size={13} color={color} />
-                <AppText variant="captionStrong" color={color}>
-                  {label}
-                </AppText>
-              </View>
-              <AppText variant="caption" className="flex-1">
-                {pairs.map((pair) => pair[direction].name).join(', ')}
-              </AppText>
-            </View>
-          );
-        })}
+        {SIDES.map((side) => (
+          <View key={side} className="flex-row items-start">
+            <SideLabel side={side} className="min-w-11 pr-1" />
+            <AppText variant="caption" className="flex-1">
+              {pairs.map((pair) => pair[side].name).join(', ')}
+            </AppText>
+          </View>
+        ))}
       </View>
       {onSelect && (
         <Button

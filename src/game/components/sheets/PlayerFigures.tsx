@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { STYLE_BY_SIDE } from '@/components/plan';
 import { createChartStint, StintBar } from '@/components/stint-chart';
 import { AppText, Icon, Numeral } from '@/components/ui';
 import { getGameLengthSec, isPlayOver, type LineupPlayer, type PlayerGameStat } from '@/game-state';
@@ -8,7 +9,6 @@ import { formatDuration } from '@/lib';
 
 import { formatNextChange } from '../../player-text';
 import type { LiveGame } from '../../use-live-game';
-import { STYLE_BY_DIRECTION } from '../direction-styles';
 
 const STINT_LABEL_BY_POSITION: Record<LineupPlayer['position'], string> = {
   field: 'This stint',
@@ -34,7 +34,7 @@ type Props = LiveGame & { stat: PlayerGameStat };
 
 export function PlayerFigures({ game, nowMs, stat }: Props): ReactElement {
   const { player, nextChange } = stat;
-  const { icon, color } = nextChange ? STYLE_BY_DIRECTION[nextChange.direction] : NO_CHANGE_STYLE;
+  const { icon, color } = nextChange ? STYLE_BY_SIDE[nextChange.direction] : NO_CHANGE_STYLE;
   const stints = [
     ...stat.stints.map(createChartStint),
     ...stat.projectedStints.map((stint) => ({ ...createChartStint(stint), isProjected: true })),

@@ -18,8 +18,8 @@ export function ReplacementSheet({ controller, playerId }: Props): ReactElement 
 
   const { rotation } = next;
   const { name } = getPlayer(game, playerId);
-  const direction = rotation.offIds.includes(playerId) ? 'off' : 'on';
-  const verb = direction === 'off' ? 'comes off' : 'goes on';
+  const side = rotation.offIds.includes(playerId) ? 'off' : 'on';
+  const verb = side === 'off' ? 'comes off' : 'goes on';
 
   function selectReplacement(replacementId: string): void {
     const replacementName = getPlayer(game, replacementId).name;
@@ -43,7 +43,7 @@ export function ReplacementSheet({ controller, playerId }: Props): ReactElement 
         game={game}
         nowMs={nowMs}
         candidates={getReplacementCandidates(game, rotation, playerId)}
-        direction={direction}
+        side={side}
         onSelect={selectReplacement}
       />
     </Sheet>

@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { type Side, SIDES } from '@/components/plan';
 import { AppText, Button, Icon, Sheet, Shirt } from '@/components/ui';
 import { type GamePlayer, getNextRotation, getRotationPairs } from '@/game-state';
 
 import { skipNextRotation } from '../../game-commands';
 import { getReplacementCandidates } from '../../replacement-candidates';
 import type { GameController } from '../../use-game-controller';
-import { type Direction, DIRECTIONS } from '../direction-styles';
 import { RotationSide } from '../RotationSide';
 
 type PlayerButtonProps = {
   player: GamePlayer;
-  direction: Direction;
+  side: Side;
   disabled: boolean;
   onPress: () => void;
 };
 
-function PlayerButton({ player, direction, disabled, onPress }: PlayerButtonProps): ReactElement {
+function PlayerButton({ player, side, disabled, onPress }: PlayerButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={`Change ${player.name}, ${direction === 'off' ? 'coming off' : 'going on'}`}
+      aria-label={`Change ${player.name}, ${side === 'off' ? 'coming off' : 'going on'}`}
       disabled={disabled}
       onPress={onPress}
       className="-mx-1 mt-1.5 min-h-12 flex-row items-center gap-1.5 rounded-[10px] bg-card px-2 active:opacity-70"
     >
-      <Shirt player={player} variant={direction === 'off' ? 'field' : 'bench'} size={28} />
+      <Shirt player={player} variant={side === 'off' ? 'field' : 'bench'} size={28} />
       <AppText variant="label" numberOfLines={1} className="flex-1">
         {player.name}
       </AppText>
@@ -61,13 +61,13 @@ export function RotationSheet({ controller }: Props): ReactElement | null {
       }
     >
       <View className="flex-row gap-2">
-        {DIRECTIONS.map((direction) => (
-          <RotationSide key={direction} direction={direction}>
-            {pairs.map(({ [direction]: player }) => (
+        {SIDES.map((side) => (
+          <RotationSide key={side} side={side}>
+            {pairs.map(({ [side]: player }) => (
               <PlayerButton
                 key={player.id}
                 player={player}
-                direction={direction}
+                side={side}
                 disabled={getReplacementCandidates(game, rotation, player.id).length === 0}
                 onPress={() =>
                   openSheet({ type: 'replacement', rotationId: rotation.id, playerId: player.id })

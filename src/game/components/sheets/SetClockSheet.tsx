@@ -1,24 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
+import { getMaxClockSec, getPeriodOptions, hasPeriodInTime } from '@/components/plan';
 import { Button, FieldError, NumberFields, SegmentedControl, Sheet } from '@/components/ui';
 import {
   type ClockReading,
   type Game,
   getClockReading,
   getElapsedSec,
-  getPeriodLabel,
-  getPeriodStartSec,
   getSubsMovedByClock,
   parseClockReading,
 } from '@/game-state';
 
 import { setGameClock } from '../../game-commands';
 import type { GameController } from '../../use-game-controller';
-
-function getMaxClockSec(game: Game, periodIndex: number): number {
-  if (!game.config.countDown) return game.config.lengthSec;
-  return getClockReading(game, getPeriodStartSec(game, periodIndex), periodIndex).clockSec;
-}
 
 function formatInstruction(game: Game): string {
   const instruction = `Enter the time ${game.config.countDown ? 'left ' : ''}on the official clock.`;
@@ -37,10 +31,6 @@ export function SetClockSheet({ controller, initialReading }: Props): ReactEleme
   const [reading, setReading] = useState(initialReading ?? currentReading);
   const [isTextValid, setIsTextValid] = useState(true);
   const gameSec = parseClockReading(game, reading);
-  const periodOptions = game.periodEndTimesSec.map((_, periodIndex) => ({
-    value: periodIndex,
-    label: getPeriodLabel(game.config, periodIndex),
-  }));
 
   function submitReading(): void {
     if (gameSec === undefined) return;
@@ -62,10 +52,10 @@ export function SetClockSheet({ controller, initialReading }: Props): ReactEleme
         />
       }
     >
-      {game.config.countDown && periodOptions.length > 1 && (
+      {hasPeriodInTime(game.config) && (
         <SegmentedControl
           label="Period"
-          options={periodOptions}
+          options={getPeriodOptions(game)}
           value={reading.periodIndex}
           onChange={(periodIndex) => setReading({ ...reading, periodIndex })}
         />

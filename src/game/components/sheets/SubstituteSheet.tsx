@@ -35,7 +35,7 @@ export function SubstituteSheet({ controller, playerId }: Props): ReactElement {
         game={game}
         nowMs={nowMs}
         candidates={isOnField ? bench : field.filter(({ nonRotating }) => !nonRotating)}
-        direction={isOnField ? 'on' : 'off'}
+        side={isOnField ? 'on' : 'off'}
         onSelect={selectPartner}
       />
     </Sheet>
