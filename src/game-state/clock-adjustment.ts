@@ -22,7 +22,7 @@ import type { Game, GamePlayer, Rotation } from './schema';
 /** The step of the −10 s and +10 s buttons. */
 export const CLOCK_STEP_SEC = 10;
 
-export type MovedSubs = {
+type MovedSubs = {
   /** The done rows that would move. */
   rotations: Rotation[];
   /** Everyone whose lineup change would move, unplanned changes included. */

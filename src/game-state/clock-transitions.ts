@@ -60,7 +60,7 @@ export function pauseClock(game: Game, nowMs: number): Game {
   );
 }
 
-export function canFastForward(game: Game): boolean {
+function canFastForward(game: Game): boolean {
   if (game.state === 'break') return isRehearsal(game);
   return game.state === 'ready' || game.state === 'paused';
 }

@@ -26,7 +26,6 @@ export {
   setClock,
 } from './clock-adjustment';
 export {
-  canFastForward,
   endGame,
   endPeriod,
   endRehearsal,
@@ -37,9 +36,14 @@ export {
   stopFastForward,
 } from './clock-transitions';
 
-// Lineup transitions
+//  transitions
 export { keepKeeper, swapKeeper } from './keeper';
-export { markPlayerAvailable, markPlayerOut, substitutePlayer } from './player-transitions';
+export {
+  markPlayerAvailable,
+  markPlayerOut,
+  type PlayerExit,
+  substitutePlayer,
+} from './player-transitions';
 export {
   backdateRotation,
   canBackdateRotation,
@@ -53,14 +57,7 @@ export { getUndoDescription, undoLastAction } from './undo';
 
 // Plan editing, before and during the game
 export { formatEditError } from './edit-error-text';
-export {
-  editRotation,
-  replaceRotationPlayer,
-  resetPlan,
-  type RotationEdit,
-  type RotationEditError,
-  type RotationEditResult,
-} from './plan-edit';
+export { editRotation, replaceRotationPlayer, resetPlan } from './plan-edit';
 export { getLineupBeforeRotation } from './projection';
 export { hasManualRotations } from './recalculation';
 
@@ -94,18 +91,17 @@ export {
   isPlayOver,
 } from './periods';
 
-// Lineup and plan selectors
+//  and plan selectors
 export { type GameChange, getGameChange } from './game-change';
-export { getKeeperCandidates, isKeeperChoiceDue, type KeeperCandidate } from './keeper';
+export { getKeeperCandidates, isKeeperChoiceDue } from './keeper';
 export {
   getKeeperId,
   getLineup,
   getMissingPlayerCount,
   getPlayer,
-  type Lineup,
   type LineupPlayer,
 } from './lineup';
-export { getPlanBalance, getPlanOutline, type PlanBalance, type PlanOutline } from './plan-balance';
+export { getPlanBalance, getPlanOutline, type PlanBalance } from './plan-balance';
 export { getPendingKeeperSwap } from './planned-keeper';
 export type { Stint } from './played-time';
 export { getPlayerStats, type PlayerGameStat } from './player-stats';

@@ -21,7 +21,7 @@ import { isRotationOverdue } from './rotations';
 import type { Game, PlayerStatus } from './schema';
 import { pushUndoEntry } from './undo-stack';
 
-export type KeeperCandidate = {
+type KeeperCandidate = {
   player: LineupPlayer;
   playedSec: number;
   /** The total at full time if the player goes in goal now. */

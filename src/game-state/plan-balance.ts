@@ -12,7 +12,7 @@ import type { Game, GamePlayer } from './schema';
 /** Due times are rounded to 5 s, so equal intervals can differ by that much. */
 const INTERVAL_TOLERANCE_SEC = 5;
 
-export type ShortPlayer = {
+type ShortPlayer = {
   player: GamePlayer;
   projectedSec: number;
   /** How much less the player gets than whoever gets the most. */
@@ -29,7 +29,7 @@ export type PlanBalance = {
   shortPlayers: ShortPlayer[];
 };
 
-export type PlanOutline = {
+type PlanOutline = {
   /** Rotating players only: F and B. */
   fieldCount: number;
   benchCount: number;

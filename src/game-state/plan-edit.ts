@@ -14,9 +14,9 @@ export type RotationEdit = PlannedRotation & { id: string };
 
 export type RotationEditError = PlanError | { type: 'notPlanned' } | { type: 'catchUpNeeded' };
 
-export type RotationEditResult = { ok: true; game: Game } | { ok: false; error: RotationEditError };
+type RotationEditResult = { ok: true; game: Game } | { ok: false; error: RotationEditError };
 
-export type PlayerReplacement = { playerId: string; replacementId: string };
+type PlayerReplacement = { playerId: string; replacementId: string };
 
 function findEditError(
   game: Game,

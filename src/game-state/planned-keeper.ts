@@ -8,7 +8,7 @@ import type { PlayerTime } from './played-time';
 import { getPlannedRotations, ON_TIME_TOLERANCE_SEC } from './rotations';
 import type { Game } from './schema';
 
-export type PendingKeeperSwap = KeeperSwap & { atSec: number };
+type PendingKeeperSwap = KeeperSwap & { atSec: number };
 
 function getHalfTimeSec(game: Game): number {
   return getPeriodEndSec(game, getHalfTimeIndex(game.config) ?? 0);

@@ -6,7 +6,7 @@ import { getPlayerTimes, type PlayerTime, type Stint } from './played-time';
 import { projectFinalTimes } from './projection';
 import type { Game } from './schema';
 
-export type PlayerChange = { direction: 'on' | 'off'; atSec: number };
+type PlayerChange = { direction: 'on' | 'off'; atSec: number };
 
 /** All times are whole seconds of real playing time, without planning credit. */
 export type PlayerGameStat = {

@@ -13,7 +13,7 @@ export type PlayerExit = {
   newKeeperId?: string;
 };
 
-export type Substitution = { offId: string; onId: string };
+type Substitution = { offId: string; onId: string };
 
 function setStatus(game: Game, playerId: string, status: PlayerStatus): Game {
   return appendEvents(game, [{ atSec: getCurrentSec(game), playerId, status }]);

@@ -42,13 +42,8 @@ export function getRotationPairs(game: Game, { offIds, onIds }: Rotation): Rotat
   });
 }
 
-/** Returns doneAtSec − dueSec, or 0 for a row that is not done. */
-export function getRotationDelaySec({ dueSec, doneAtSec = dueSec }: Rotation): number {
-  return doneAtSec - dueSec;
-}
-
-export function isRotationLate(rotation: Rotation): boolean {
-  return getRotationDelaySec(rotation) > ON_TIME_TOLERANCE_SEC;
+export function isRotationLate({ dueSec, doneAtSec }: Rotation): boolean {
+  return doneAtSec !== undefined && doneAtSec - dueSec > ON_TIME_TOLERANCE_SEC;
 }
 
 export function isRotationOverdue(game: Game, { status, dueSec }: Rotation): boolean {

@@ -149,7 +149,7 @@ export type GameAction = {
   choices: Choices;
 };
 
-export type GameScenario = { options: GameOptions; actions: GameAction[] };
+type GameScenario = { options: GameOptions; actions: GameAction[] };
 
 /** before is the game resolved at nowMs, and game is the result of action. */
 export type ScenarioStep = { before: Game; action: GameAction; game: Game; nowMs: number };

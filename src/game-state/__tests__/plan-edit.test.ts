@@ -9,10 +9,10 @@ import {
   hasManualRotations,
   replaceRotationPlayer,
   resetPlan,
-  type RotationEdit,
   setClock,
   undoLastAction,
 } from '..';
+import type { RotationEdit } from '../plan-edit';
 import { applyEdit, getPlannedDueSecs, getRotation, markInjured, tryEdit } from './test-utils';
 
 describe('editRotation', () => {

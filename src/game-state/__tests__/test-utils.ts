@@ -7,9 +7,9 @@ import {
   getPlannedRotations,
   getPlayerStats,
   markPlayerOut,
-  type RotationEdit,
   swapKeeper,
 } from '..';
+import type { RotationEdit } from '../plan-edit';
 
 export function getStat(game: Game, playerId: string, nowMs = NOW_MS) {
   const stat = getPlayerStats(game, nowMs).find(({ player }) => player.id === playerId);
