@@ -4,6 +4,7 @@ import { showToast } from '@/components/ui';
 import { useServices, type PurchaseResult } from '@/services';
 
 import { purchaseProduct, restorePurchases, type RestoreResult } from './entitlement-actions';
+import type { Offer } from './products';
 import { STORE_MESSAGES, type StoreMessage } from './store-messages';
 import { useStoreRequest, type RequestStatus } from './use-store-request';
 
@@ -15,8 +16,10 @@ type CheckoutState =
 
 export type Checkout = CheckoutState & {
   notice: StoreMessage | undefined;
-  startPurchase: (productId: string) => void;
+  startPurchase: () => void;
   startRestore: () => void;
+  /** Defined only after a timeout or an unavailable store. */
+  retryOperation: (() => void) | undefined;
 };
 
 function getNotice({ operation, status }: CheckoutState): StoreMessage | undefined {
@@ -33,14 +36,15 @@ function getNotice({ operation, status }: CheckoutState): StoreMessage | undefin
 }
 
 /** onAbort is called when the user cancels a purchase or the store refuses it. */
-export function useCheckout(onAbort: () => void): Checkout {
+export function useCheckout(offer: Offer | undefined, onAbort: () => void): Checkout {
   const services = useServices();
   const sendRequest = useStoreRequest();
   const [state, setState] = useState<CheckoutState>({ operation: 'none', status: 'idle' });
 
-  function startPurchase(productId: string): void {
+  function startPurchase(): void {
+    if (!offer) return;
     void sendRequest(
-      () => purchaseProduct(services, productId),
+      () => purchaseProduct(services, offer.product.id),
       ({ type }) => {
         setState({ operation: 'purchase', status: type });
         if (type === 'cancelled' || type === 'refused') onAbort();
@@ -56,5 +60,13 @@ export function useCheckout(onAbort: () => void): Checkout {
     );
   }
 
-  return { ...state, notice: getNotice(state), startPurchase, startRestore };
+  const hasFailed = state.status === 'timedOut' || state.status === 'unavailable';
+  const repeatOperation = state.operation === 'restore' ? startRestore : startPurchase;
+  return {
+    ...state,
+    notice: getNotice(state),
+    startPurchase,
+    startRestore,
+    retryOperation: hasFailed ? repeatOperation : undefined,
+  };
 }

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, TextButton } from '@/components/ui';
+import { TextButton } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
 
 export function LegalLinks(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <View className="flex-row items-center justify-center gap-2">
+    <View className="flex-row items-center justify-center gap-4">
       <TextButton
         label="Terms"
         variant="captionStrong"
         onPress={() => navigation.navigate('Terms')}
       />
-      <AppText aria-hidden variant="caption" color="secondary">
-        ·
-      </AppText>
       <TextButton
         label="Privacy"
         variant="captionStrong"

@@ -14,7 +14,7 @@ function FailureCard({ failure }: { failure: StoreFailure }): ReactElement {
   const { icon, title, message } = STORE_MESSAGES[failure];
   useAnnouncement(STORE_MESSAGES[failure]);
   return (
-    <Card className="min-h-[158px] items-center justify-center gap-1 px-6 py-4">
+    <Card className="min-h-[158px] items-center justify-center gap-1 px-10 py-4">
       <View className="mb-1.5 h-12 w-12 items-center justify-center rounded-full bg-warning-tint">
         <Icon name={icon} size={24} color="warning" />
       </View>

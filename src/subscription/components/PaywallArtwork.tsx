@@ -8,6 +8,15 @@ import { FREE_PLAYER_LIMIT } from '../limits';
 
 const FREE_SHIRT_NUMBERS = Array.from({ length: FREE_PLAYER_LIMIT }, (_, index) => index + 1);
 
+const PITCH_POSITIONS = [
+  { left: 7, top: 19 },
+  { left: 42, top: 3 },
+  { left: 42, top: 35 },
+  { left: 120, top: 3 },
+  { left: 120, top: 35 },
+  { left: 155, top: 19 },
+];
+
 type NumberedShirtProps = { number: number; size: number };
 
 /** White within the free limit and gold beyond it. */
@@ -44,7 +53,7 @@ function Tile({ icon, variant }: TileProps): ReactElement {
 
 function SquadArtwork(): ReactElement {
   return (
-    <View className="flex-row items-end gap-0.5">
+    <View className="max-w-[336px] flex-row items-end justify-between sm:gap-1">
       {FREE_SHIRT_NUMBERS.map((number) => (
         <View key={number} className="pb-0.5">
           <NumberedShirt number={number} size={39} />
@@ -73,9 +82,9 @@ function PitchArtwork(): ReactElement {
       <View className="h-[72px] w-[196px] flex-row items-center justify-center rounded-tile border-2 border-scoreboard-border">
         <View className="absolute h-full w-0.5 bg-scoreboard-border" />
         <View className="absolute h-9 w-9 rounded-full border-2 border-scoreboard-border" />
-        {FREE_SHIRT_NUMBERS.map((number) => (
-          <View key={number} className={number % 2 === 0 ? 'pt-7' : 'pb-7'}>
-            <NumberedShirt number={number} size={30} />
+        {PITCH_POSITIONS.map((position, index) => (
+          <View key={index} className="absolute" style={position}>
+            <NumberedShirt number={index + 1} size={30} />
           </View>
         ))}
       </View>
@@ -119,7 +128,7 @@ const ARTWORK_BY_TRIGGER: Record<PaywallTrigger, () => ReactElement> = {
 
 type Props = { trigger: PaywallTrigger };
 
-/** Each artwork is 72 pt high and at most 320 pt wide. */
+/** Each artwork is 72 pt high and fits a 320 pt column. */
 export function PaywallArtwork({ trigger }: Props): ReactElement {
   const Artwork = ARTWORK_BY_TRIGGER[trigger];
   return (

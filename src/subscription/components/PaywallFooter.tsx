@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Button, Notice, TextButton } from '@/components/ui';
+import { AppText, Button, TextButton } from '@/components/ui';
 
 import { formatOfferPrice } from '../paywall-text';
 import type { Offer } from '../products';
 import { STORE_NAME } from '../store-messages';
-import { useAnnouncement } from '../use-announcement';
 import type { Checkout } from '../use-checkout';
 import { LegalLinks } from './LegalLinks';
+
+const RENEWAL_TERMS = `Renews automatically until you cancel in ${STORE_NAME}.\nYour teams are kept if you do.`;
 
 type Props = {
   checkout: Checkout;
@@ -28,32 +29,18 @@ function getMainLabel({ checkout, selectedOffer, isLoadingOffers }: Props): stri
 
 export function PaywallFooter(props: Props): ReactElement {
   const { checkout, selectedOffer, isLoadingOffers, onReloadOffers } = props;
-  const { operation, status, notice, startPurchase, startRestore } = checkout;
-  useAnnouncement(notice);
-
-  function runMainAction(): void {
-    if (selectedOffer) startPurchase(selectedOffer.product.id);
-    else onReloadOffers();
-  }
-
-  const hasFailed = status === 'timedOut' || status === 'unavailable';
-  const retryAction = {
-    label: 'Retry',
-    onPress: operation === 'restore' ? startRestore : runMainAction,
-  };
-
+  const { status, startPurchase, startRestore } = checkout;
   return (
     <>
-      {notice && <Notice {...notice} action={hasFailed ? retryAction : undefined} />}
       <Button
         variant="accent"
         label={getMainLabel(props)}
         loading={isLoadingOffers || status === 'waiting'}
-        onPress={runMainAction}
+        onPress={selectedOffer ? startPurchase : onReloadOffers}
       />
       <View className="-mb-3">
         <AppText variant="footnote" color="secondary" className="text-center">
-          Renews automatically until you cancel in {STORE_NAME}. Your teams are kept if you do.
+          {RENEWAL_TERMS}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-4 px-1">
           <TextButton

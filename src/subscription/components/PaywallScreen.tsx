@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { hideToast } from '@/components/ui';
 import type { ScreenProps } from '@/navigation';
 
 import { useIsPro } from '../entitlement-store';
@@ -10,6 +11,8 @@ import { PaywallSuccess } from './PaywallSuccess';
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const isPro = useIsPro();
   useTrackPaywallPresence();
+  // The footer is taller than on other screens, so an earlier toast would cover its button.
+  useEffect(hideToast, []);
 
   function closePaywall(): void {
     // A late store answer or a second tap would otherwise close whichever screen is on top.

@@ -6,6 +6,7 @@ import { useHapticFeedback } from '@/preferences';
 
 import { STORE_MESSAGES } from '../store-messages';
 import { useAnnouncement } from '../use-announcement';
+import { useHeroMargin } from '../use-hero-margin';
 import { usePlanText } from '../use-plan-text';
 import { BenefitList } from './BenefitList';
 import { SuccessArtwork } from './SuccessArtwork';
@@ -14,6 +15,7 @@ type Props = { onContinue: () => void };
 
 export function PaywallSuccess({ onContinue }: Props): ReactElement {
   const { planName, paidUntil } = usePlanText();
+  const marginVertical = useHeroMargin();
   const playHapticFeedback = useHapticFeedback();
   useEffect(() => playHapticFeedback('success'), [playHapticFeedback]);
   useAnnouncement(STORE_MESSAGES.unlocked);
@@ -27,7 +29,7 @@ export function PaywallSuccess({ onContinue }: Props): ReactElement {
         </View>
       }
       hero={
-        <View className="gap-1 pb-3 pt-4">
+        <View className="gap-1 pb-3 pt-4" style={{ marginVertical }}>
           <SuccessArtwork />
           <AppText
             role="heading"
