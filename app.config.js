@@ -54,7 +54,7 @@ module.exports = {
       {
         icon: resolvePath('assets/notification-icon.png'),
         color: SCOREBOARD_COLOR,
-        sounds: [resolvePath('assets/sounds/prepare_subs.wav')],
+        sounds: ['assets/sounds/prepare_subs.wav', 'assets/sounds/silence.wav'].map(resolvePath),
       },
     ],
     [

@@ -6,6 +6,7 @@ import { sum } from '@/lib';
 const OUTPUT_DIRECTORY = 'assets/sounds';
 const SAMPLE_RATE_HZ = 44_100;
 const BYTES_PER_SAMPLE = 2;
+const SILENCE_SEC = 0.1;
 const WAV_HEADER_BYTES = 44;
 const MAX_SAMPLE_VALUE = 32_767;
 
@@ -105,3 +106,7 @@ for (const [fileName, notes] of Object.entries(NOTES_BY_FILE_NAME)) {
   writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}.wav`, encodeWav(samples));
   console.log(`${fileName}.wav: ${formatMeasurements(samples)}`);
 }
+
+// The sound of a vibration-only notification on iOS.
+const silentSamples = new Array<number>(SILENCE_SEC * SAMPLE_RATE_HZ).fill(0);
+writeFileSync(`${OUTPUT_DIRECTORY}/silence.wav`, encodeWav(silentSamples));

@@ -39,11 +39,17 @@ function getTriggerMs(atEpochMs: number): number {
   return Platform.OS === 'ios' ? Math.ceil(atEpochMs / MS_PER_SEC) * MS_PER_SEC : atEpochMs;
 }
 
+/** iOS vibrates only for a notification that has a sound, so vibration alone needs a silent one. */
+function selectSound(sound: boolean, vibration: boolean): string | false {
+  if (sound) return CHIME_FILE_NAME;
+  return vibration && Platform.OS === 'ios' ? 'silence.wav' : false;
+}
+
 function createContent(
   sound: boolean,
   { title, body, vibration }: AlertContent,
 ): Notifications.NotificationContentInput {
-  const content = { title, body, sound: sound ? CHIME_FILE_NAME : false };
+  const content = { title, body, sound: selectSound(sound, vibration) };
   if (Platform.OS === 'ios') return { ...content, interruptionLevel: 'timeSensitive' };
 
   // Content with neither a sound nor a pattern is posted silently, whatever its channel says.

@@ -69,10 +69,11 @@ describe('Android', () => {
   });
 });
 
-test('bundles the chime under the file name that notifications use', () => {
+test('bundles the sounds under the file names that notifications use', () => {
   const [, { sounds }] = config.plugins.find(([name]) => name === 'expo-notifications');
 
   expect(sounds.filter(existsSync).map((sound) => path.basename(sound))).toEqual([
     'prepare_subs.wav',
+    'silence.wav',
   ]);
 });

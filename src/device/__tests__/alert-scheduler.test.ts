@@ -42,8 +42,15 @@ describe('schedule', () => {
     });
   });
 
-  test('passes sound: false when sound is off, because an omitted sound is the default one', async () => {
+  test('passes a silent sound file on iOS for vibration alone', async () => {
     await createAlertScheduler().schedule('rotation-1', AT_MS, false, CONTENT);
+
+    const { sound } = getScheduledRequest().content;
+    expect(sound).toBe(Platform.select({ ios: 'silence.wav', android: false }));
+  });
+
+  test('passes sound: false when sound and vibration are off', async () => {
+    await createAlertScheduler().schedule('id', AT_MS, false, { ...CONTENT, vibration: false });
 
     expect(getScheduledRequest().content.sound).toBe(false);
   });

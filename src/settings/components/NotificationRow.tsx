@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { requestPermission, useAlertPermission } from '@/alert';
 import { type IconName, ListRow, Pill, type Tone } from '@/components/ui';
@@ -7,7 +8,12 @@ import { type AlertPermission, useServices } from '@/services';
 type RowContent = { icon: IconName; subtitle?: string; status: string; tone: Tone };
 
 const CONTENT_BY_PERMISSION: Record<AlertPermission, RowContent> = {
-  granted: { icon: 'notifications-outline', status: 'On', tone: 'success' },
+  granted: {
+    icon: 'notifications-outline',
+    subtitle: Platform.select({ ios: 'Muted in silent mode' }),
+    status: 'On',
+    tone: 'success',
+  },
   requestable: {
     icon: 'notifications-outline',
     subtitle: 'Tap to allow notifications',
@@ -16,7 +22,7 @@ const CONTENT_BY_PERMISSION: Record<AlertPermission, RowContent> = {
   },
   denied: {
     icon: 'notifications-off-outline',
-    subtitle: 'Allow notifications in your phone’s settings',
+    subtitle: 'Turn on in phone settings',
     status: 'Off',
     tone: 'warning',
   },

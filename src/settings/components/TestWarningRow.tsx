@@ -10,7 +10,7 @@ function describeTest({ sound, haptics }: Preferences): ToastContent {
     return { title: 'Playing the warning', message: 'Too quiet? Turn up the volume as it plays.' };
   }
   if (haptics) {
-    return { title: 'Sound is off', message: 'The phone vibrates and the subs card turns gold.' };
+    return { title: 'Sound is off', message: 'The phone still vibrates.' };
   }
   return { title: 'Sound and vibration are off', message: 'The subs card still turns gold.' };
 }
