@@ -4,7 +4,7 @@ import { createSecondTeam, createStoredTeams, createTeam } from '@tests/support/
 import { test } from '../support/fixtures';
 
 const CHAT_TEXT =
-  'Team for Saturday:\n⚽ Ava 4\n⚽ Ruby #3\n⚽ Theo (6)\n⚽ Priya\n⚽ Omar 7\n⚽ Jack 140\n⚽ Nina 17\nThanks, Jo';
+  'Team for Saturday:\n• Ava 4\n• Ruby #3\n• Theo (6)\n• Priya\n• Omar 7\n• Jack 140\n• Nina 17\nThanks, Jo';
 
 async function openTeam(app, team, storedData = {}) {
   await app.launch({ storedData: { ...createStoredTeams([team]), ...storedData } });

@@ -1,10 +1,11 @@
 // This module and roster/ use relative imports only, so that they load in plain Node.
 import { createErrorEntry } from './roster/errors';
-import { readFreeRow } from './roster/free-row';
+import { isUnmappedHeader, parseNextHeader, type TableHeader } from './roster/header';
+import { readHeaderlessRow } from './roster/headerless-row';
 import { isHeading } from './roster/headings';
 import { readLines, splitLines } from './roster/lines';
-import { parseFreeRow } from './roster/parse-free-row';
-import { isUnmappedHeader, parseHeader, parseTableRow, type TableHeader } from './roster/table';
+import { parseHeaderlessRow } from './roster/parse-headerless-row';
+import { parseTableRow } from './roster/parse-table-row';
 import { findListTitle, removeTableTitle } from './roster/titles';
 import type {
   AmbiguousRowMode,
@@ -47,18 +48,18 @@ export function parseRoster(
   const allLines = removeTableTitle(readLines(splitLines(text)));
   const lines = allLines.filter((line) => !isHeading(line.text) && !isUnmappedHeader(line.text));
   const listTitle = findListTitle(allLines);
-  const freeRows = lines.map((line) => readFreeRow(line.text));
+  const headerlessRows = lines.map((line) => readHeaderlessRow(line.text));
 
   function parseLine(line: RosterLine, header: TableHeader | undefined): Entry[] {
     if (line === listTitle) return [createErrorEntry('notPlayer', line.text)];
     if (header && header.columnCount > 1) return [parseTableRow(line.text, header)];
-    return parseFreeRow(readFreeRow(line.text), freeRows, ambiguousRowMode);
+    return parseHeaderlessRow(readHeaderlessRow(line.text), headerlessRows, ambiguousRowMode);
   }
 
   const roster: ParsedRoster = { players: [], errors: [] };
   let currentHeader: TableHeader | undefined;
   for (const line of lines) {
-    const header = parseHeader(line.text);
+    const header = parseNextHeader(line.text, currentHeader);
     currentHeader = header ?? currentHeader;
     if (header) continue;
 

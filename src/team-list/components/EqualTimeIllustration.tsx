@@ -8,7 +8,7 @@ import { clamp, formatDuration } from '@/lib';
 const INTERVAL_SEC = 300;
 const LENGTH_SEC = 8 * INTERVAL_SEC;
 const MIN_ROW_COUNT = 2;
-const ROW_HEIGHT = 52;
+const MIN_ROW_HEIGHT = 52;
 const PADDING_PER_ROW = 4;
 
 /** An equal plan for 8 players with 5 on the field. */
@@ -33,12 +33,14 @@ type Props = { maxHeight: number };
 
 /** Decorative. Shows as many rows as fit in maxHeight. */
 export function EqualTimeIllustration({ maxHeight }: Props): ReactElement {
-  const fittingRowCount = Math.floor(maxHeight / (ROW_HEIGHT + 2 * PADDING_PER_ROW));
+  const fittingRowCount = Math.floor(maxHeight / (MIN_ROW_HEIGHT + 2 * PADDING_PER_ROW));
   const rowCount = clamp(fittingRowCount, MIN_ROW_COUNT, ROWS.length);
+  // On a tablet the rows spread out, and leave the height of two rows as padding.
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, maxHeight / (ROWS.length + 2));
   return (
     <View aria-hidden className="px-1" style={{ paddingVertical: rowCount * PADDING_PER_ROW }}>
       {ROWS.slice(0, rowCount).map(({ number, intervalIndexes }) => (
-        <View key={number} className="flex-row items-center gap-3.5" style={{ height: ROW_HEIGHT }}>
+        <View key={number} className="flex-row items-center gap-3.5" style={{ height: rowHeight }}>
           <Shirt player={{ name: '', number }} variant="white" size={38} />
           <View className="flex-1">
             <StintBar

@@ -13,8 +13,8 @@ import { GameDayGreeting } from './GameDayGreeting';
 import { TeamCard } from './TeamCard';
 import { TeamsHeader } from './TeamsHeader';
 
-/** The cards that fit on a phone. The others render after the first frame. */
-const INITIAL_CARD_COUNT = 6;
+/** The cards that fit on a small phone. The others render after the first frame. */
+const INITIAL_CARD_COUNT = 4;
 
 type Props = { teams: readonly Team[] };
 

@@ -48,7 +48,7 @@ export function TeamRow({
           <Icon name={icon} size={28} color="brand" />
         </View>
         <View className="flex-1">
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {name}
           </AppText>
           <AppText variant="caption" color="secondary">

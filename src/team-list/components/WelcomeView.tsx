@@ -31,10 +31,10 @@ export function WelcomeView(): ReactElement {
   const hasTriedDemo = useTeam(DEMO_TEAM_ID)?.config !== undefined;
 
   const hasDemoSection = showDemoTeam && hasTriedDemo;
+  // Larger text has both taller lines and more of them.
+  const textHeight = TEXT_HEIGHT * fontScale ** 2;
   const contentHeight =
-    HEADER_AND_BUTTONS_HEIGHT +
-    TEXT_HEIGHT * fontScale +
-    (hasDemoSection ? DEMO_SECTION_HEIGHT : 0);
+    HEADER_AND_BUTTONS_HEIGHT + textHeight + (hasDemoSection ? DEMO_SECTION_HEIGHT : 0);
   const hero = hasActiveGame ? (
     <View className="pt-2.5">
       <LiveGameCard />
@@ -45,7 +45,7 @@ export function WelcomeView(): ReactElement {
 
   return (
     <Screen headerSurface="scoreboard" header={<TeamsHeader />} hero={hero}>
-      <View className="gap-2 px-1 pt-6">
+      <View className="gap-2 px-1 pb-2 pt-6">
         <AppText role="heading" variant="display">
           {'Equal game time\nfor every player.'}
         </AppText>
@@ -54,7 +54,7 @@ export function WelcomeView(): ReactElement {
         </AppText>
       </View>
       {hasDemoSection && <DemoSection />}
-      <View className="grow justify-end gap-2.5 pt-4">
+      <View className="grow justify-end gap-2.5 pt-3">
         <Button label="Create your first team" icon="add" onPress={openNewTeam} />
         {showDemoTeam && (
           <Button

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { playerDetailsSchema } from '../input-rules';
 import { parseRoster } from '../parse-roster';
@@ -56,6 +56,14 @@ test('reports each "Last, First" of a line of email recipients', () => {
 
 test.each(['- Ava\n- Noah', 'Ava,4\nNoah,7'])('reports a title above %j', (rows) => {
   expect(parseRoster(`Harbour Hawks\n${rows}`).errors).toMatchObject([{ lineNumber: 1 }]);
+});
+
+test('reports a padded title above an empty row', () => {
+  expect(parseRoster('Harbour Hawks,\n,\nAva,4\nNoah,7').errors).toMatchObject([{ lineNumber: 1 }]);
+});
+
+test('does not take a first player without a number for a title', () => {
+  expect(parseRoster('Mia Lee,\nAva,4\nNoah,7').players[0]).toEqual({ name: 'Mia Lee' });
 });
 
 test('reads the lines after an unclosed quote separately', () => {

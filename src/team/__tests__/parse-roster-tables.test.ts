@@ -43,6 +43,24 @@ test('does not read an age column as shirt numbers', () => {
   expect(parseRoster('Name,Age\nAva,9').players).toStrictEqual([{ name: 'Ava' }]);
 });
 
+test('does not read a phone number in the Number column as a shirt number', () => {
+  expect(parseRoster('Name,Number\nAva,0491 570 156').players).toStrictEqual([{ name: 'Ava' }]);
+});
+
+test.each(['Ava,Player', 'Name,Role,Paid\nAva,Player,No'])(
+  'does not take the role in %j for a header label',
+  (text) => {
+    expect(parseRoster(text)).toStrictEqual({ players: [{ name: 'Ava' }], errors: [] });
+  },
+);
+
+test('follows a second header with another column order', () => {
+  expect(parseRoster('Name,Number\nAva,4\nNumber,Name\n10,Leo').players[1]).toEqual({
+    name: 'Leo',
+    number: 10,
+  });
+});
+
 test('keeps a player’s row above the header', () => {
   expect(parseRoster('Ava,4\nName,Number\nLeo,10').players).toHaveLength(2);
 });

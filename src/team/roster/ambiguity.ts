@@ -1,7 +1,7 @@
-import { isRecord, type FreeRow } from './free-row';
+import { isRecord, type HeaderlessRow } from './headerless-row';
 
 /** "Ava 4, Noah 7" and "Ava, Noah and Mia" are lists whatever the other rows contain. */
-function isEvidentList({ nameCells }: FreeRow): boolean {
+function isEvidentList({ nameCells }: HeaderlessRow): boolean {
   return (
     nameCells.every((cell) => /\d/.test(cell)) || /(?:^| )(?:and|&) /i.test(nameCells.at(-1) ?? '')
   );
@@ -11,7 +11,7 @@ function isEvidentList({ nameCells }: FreeRow): boolean {
  * Whether the name cells of row may be columns of one player instead of separate players.
  * "Ava, Noah" alone is a list. Among more rows of the same shape it may be "Smith, Ava".
  */
-export function isAmbiguousRow(row: FreeRow, allRows: readonly FreeRow[]): boolean {
+export function isAmbiguousRow(row: HeaderlessRow, allRows: readonly HeaderlessRow[]): boolean {
   const nameCount = row.nameCells.length;
   if (nameCount < 2) return false;
 

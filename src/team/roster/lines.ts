@@ -18,8 +18,8 @@ const CHAT_PREFIX = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|[\d/.-]+,? \d+:\d\d(?: ?[ap]
 const UNCLOSED_QUOTED_CELL = /(?:^|[\t,;])"(?:[^"]|"")*$/;
 const QUOTED_CELL_END = /^(?:[^"]|"")*"(?:[\t,;]|$)/;
 
-/** A blank line, a horizontal rule, a row of empty cells or Excel's "sep=;" directive. */
-const LINE_WITHOUT_CONTENT = /^(?:sep=)?[\s,;|":=_*`–—-]*$/;
+/** A blank line, a horizontal rule, a code fence, a row of empty cells or Excel's "sep=;" directive. */
+const LINE_WITHOUT_CONTENT = /^(?:sep=|```\w*)?[\s,;|":=_*–—-]*$/;
 
 export function splitLines(text: string): string[] {
   return text.trimEnd().split(LINE_BREAK);

@@ -1,11 +1,12 @@
+import { splitCells } from './cells';
 import { parseEntry } from './entry';
-import { isRecord, readFreeRow } from './free-row';
+import { isUnmappedHeader, parseHeader } from './header';
+import { isRecord, readHeaderlessRow } from './headerless-row';
 import { isHeading, isProse } from './headings';
-import { isUnmappedHeader, parseHeader } from './table';
 import type { RosterLine } from './types';
 
-/** Several words, with no digit and no delimiter. */
-const PLAIN_PHRASE = /^ ?[^\s\d,;]+(?: [^\s\d,;]+)+ ?$/;
+/** Several words, with no digit and no comma. */
+const PLAIN_PHRASE = /^[^\s\d,]+(?: [^\s\d,]+)+$/;
 
 /** "Players" is a section heading as often as a header, and may have names above it. */
 function isHeaderLine({ text }: RosterLine): boolean {
@@ -13,7 +14,7 @@ function isHeaderLine({ text }: RosterLine): boolean {
 }
 
 function isLikelyPlayer(line: RosterLine, isOnlyLine: boolean): boolean {
-  const { nameCells, numberCells } = readFreeRow(line.text);
+  const { nameCells, numberCells } = readHeaderlessRow(line.text);
   const entry = parseEntry(nameCells[0] ?? '', numberCells);
   if (entry.type === 'error' || isProse(line.text)) return false;
   if (numberCells.length > 0) return true;
@@ -31,14 +32,18 @@ export function removeTableTitle(lines: readonly RosterLine[]): RosterLine[] {
 }
 
 function isListItem(line: RosterLine): boolean {
-  return line.hasListMarker || isRecord(readFreeRow(line.text));
+  return line.hasListMarker || isRecord(readHeaderlessRow(line.text));
 }
 
 /** Returns a first line such as "Harbour Hawks" above "Players", or above bullets or columns. */
 export function findListTitle(lines: readonly RosterLine[]): RosterLine | undefined {
   const [firstLine, ...laterLines] = lines;
   if (!firstLine || firstLine.hasListMarker) return undefined;
-  if (!PLAIN_PHRASE.test(firstLine.text)) return undefined;
+
+  // With empty cells after it, the line is a player without a number, unless a blank line follows.
+  const precedesBlankLine = laterLines[0]?.lineNumber !== firstLine.lineNumber + 1;
+  const cells = splitCells(firstLine.text).filter((cell) => cell !== '' || !precedesBlankLine);
+  if (!PLAIN_PHRASE.test(cells.join())) return undefined;
   if (parseHeader(laterLines[0]?.text ?? '')) return firstLine;
 
   const playerLines = laterLines.filter(({ text }) => !isProse(text) && !isHeading(text));

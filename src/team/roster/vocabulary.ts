@@ -17,7 +17,7 @@ const ROLE = createAlternation(String.raw`
   striker attacker attack winger wing sweeper pivot cent(?:er|re) guard middie ruck sub reserve
   (?:left|right|full|half|cent(?:er|re))[\s-]?(?:back|wing|mid|forward) (?:point|shooting)\sguard
   (?:goal|wing)\s(?:attack|defen[cs]e|shooter) (?:small|power)\sforward (?:vice[\s-])?captain capt vc
-  gs ga wa wd gd pg sg sf pf cb lb rb cm lm rm lw rw cf df mf fw qb
+  player gs ga wa wd gd pg sg sf pf cb lb rb cm lm rm lw rw cf df mf fw qb
 `);
 
 const GROUP = createAlternation(String.raw`

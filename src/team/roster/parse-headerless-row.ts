@@ -1,14 +1,14 @@
 import { isAmbiguousRow } from './ambiguity';
 import { parseEntry } from './entry';
 import { createErrorEntry } from './errors';
-import type { FreeRow } from './free-row';
+import type { HeaderlessRow } from './headerless-row';
 import { isProse } from './headings';
 import type { AmbiguousRowMode, Entry } from './types';
 
 const CONJUNCTION = /(?:^| )(?:and|\+) |&/i;
 
 /** Number cells pair with the names in order, as in "Ava, 4, Noah, 7". */
-function parseSeparatePlayers({ text, nameCells, numberCells }: FreeRow): Entry[] {
+function parseSeparatePlayers({ text, nameCells, numberCells }: HeaderlessRow): Entry[] {
   const names = nameCells
     .flatMap((cell) => cell.split(CONJUNCTION))
     .filter((name) => name.trim() !== '');
@@ -26,9 +26,9 @@ function parseSeparatePlayers({ text, nameCells, numberCells }: FreeRow): Entry[
 }
 
 /** allRows are the rows that share a list with row. Their shapes show whether it is a table. */
-export function parseFreeRow(
-  row: FreeRow,
-  allRows: readonly FreeRow[],
+export function parseHeaderlessRow(
+  row: HeaderlessRow,
+  allRows: readonly HeaderlessRow[],
   ambiguousRowMode: AmbiguousRowMode,
 ): Entry[] {
   const { text, nameCells, numberCells } = row;

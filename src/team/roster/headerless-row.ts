@@ -13,7 +13,7 @@ const DATE = /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}$/;
 const INTRODUCTION = /^([^\t,;.:]*): (?=\S)/;
 
 /** A row without a header, reduced to the cells that may be names or shirt numbers. */
-export type FreeRow = {
+export type HeaderlessRow = {
   text: string;
   nameCells: string[];
   numberCells: string[];
@@ -37,7 +37,7 @@ function removeIntroduction(text: string): string {
   return introducesPlayers ? text.replace(INTRODUCTION, '') : text;
 }
 
-export function readFreeRow(text: string): FreeRow {
+export function readHeaderlessRow(text: string): HeaderlessRow {
   const allCells = splitCells(removeIntroduction(text.trim()));
   const cells = allCells.filter((cell) => !PLACEHOLDER_TEXT.test(removeDecorations(cell)));
 
@@ -53,6 +53,6 @@ export function readFreeRow(text: string): FreeRow {
 }
 
 /** Whether row has a column besides its names, as a spreadsheet's row for one player does. */
-export function isRecord(row: FreeRow): boolean {
+export function isRecord(row: HeaderlessRow): boolean {
   return row.numberCells.length > 0 || row.hasDetailCells;
 }

@@ -1,14 +1,6 @@
 import { detectDelimiter, splitCells } from './cells';
-import { createPlayerEntry, isNumberCell, parseEntry, removeDecorations } from './entry';
-import { createErrorEntry } from './errors';
-import { isProse } from './headings';
-import type { Entry } from './types';
-import {
-  LABEL_BY_COLUMN_TYPE,
-  PLACEHOLDER_TEXT,
-  ROLE_ANNOTATION,
-  YES_OR_NO_TEXT,
-} from './vocabulary';
+import { isNumberCell, removeDecorations } from './entry';
+import { LABEL_BY_COLUMN_TYPE, ROLE_TEXT, YES_OR_NO_TEXT } from './vocabulary';
 
 export type TableHeader = {
   delimiter: string;
@@ -18,11 +10,14 @@ export type TableHeader = {
   numberIndex?: number;
 };
 
-const TOTAL_LABEL = /^(?:grand |sub)?totals?\b/i;
-
 /** Turns "Shirt_No. (optional):" into "Shirt No". */
 function normalizeLabel(cell: string): string {
   return removeDecorations(cell.replace(/\([^()]*\)|[._-]/g, ' '));
+}
+
+function isLabel(cell: string): boolean {
+  const label = normalizeLabel(cell);
+  return Object.values(LABEL_BY_COLUMN_TYPE).some((pattern) => pattern.test(label));
 }
 
 /** Returns undefined unless text is a header row with a name column. */
@@ -46,18 +41,37 @@ export function parseHeader(text: string): TableHeader | undefined {
 
   // Beside a "Shirt" column, a "#" column counts the rows.
   const numberIndex = findColumn('shirtNumber') ?? findColumn('number');
+  // The "Player" of "Ava, Player" is a role.
+  const firstLabelIndex = labels.findIndex(Boolean);
+  const isRole = nameIndexes.every(
+    (index) => index > firstLabelIndex && ROLE_TEXT.test(labels[index] ?? ''),
+  );
+  if (isRole && numberIndex === undefined) return undefined;
+
   return { delimiter: detectDelimiter(text), columnCount: cells.length, nameIndexes, numberIndex };
+}
+
+/** Inside a table, a row is a header only if the current name column holds a label. */
+export function parseNextHeader(
+  text: string,
+  currentHeader: TableHeader | undefined,
+): TableHeader | undefined {
+  const header = parseHeader(text);
+  if (!header || !currentHeader) return header;
+
+  const cells = splitCells(text);
+  const hasLabelInNameColumn = currentHeader.nameIndexes.some((index) =>
+    isLabel(cells[index] ?? ''),
+  );
+  return hasLabelInNameColumn ? header : undefined;
 }
 
 /** Whether text is a header without a usable name column, such as "No. Name" or "Who, Shirt". */
 export function isUnmappedHeader(text: string): boolean {
   const cells = splitCells(text);
   if (cells.length === 1) {
-    const patterns = Object.values(LABEL_BY_COLUMN_TYPE);
     const words = normalizeLabel(text).split(' ');
-    return (
-      words.length > 1 && words.every((word) => patterns.some((pattern) => pattern.test(word)))
-    );
+    return words.length > 1 && words.every(isLabel);
   }
 
   // The "No" of "Ava, No" is an answer.
@@ -65,23 +79,4 @@ export function isUnmappedHeader(text: string): boolean {
   const { shirtNumber, number } = LABEL_BY_COLUMN_TYPE;
   const hasNumberLabel = labels.some((label) => shirtNumber.test(label) || number.test(label));
   return hasNumberLabel && !cells.some(isNumberCell) && !parseHeader(text);
-}
-
-export function parseTableRow(text: string, header: TableHeader): Entry {
-  const delimiter = detectDelimiter(text, header.delimiter);
-  const cells = splitCells(text, delimiter).map((cell) =>
-    PLACEHOLDER_TEXT.test(cell) ? '' : cell,
-  );
-  if (cells.slice(header.columnCount).some(Boolean)) return createErrorEntry('extraColumns', text);
-
-  const nameText = header.nameIndexes
-    .map((index) => removeDecorations(cells[index] ?? ''))
-    .join(' ');
-  const name = removeDecorations(nameText.replace(ROLE_ANNOTATION, ' '));
-  const isNote = cells.filter(Boolean).length === 1 && isProse(cells.join(' '));
-  if (isNote || TOTAL_LABEL.test(name)) return createErrorEntry('notPlayer', text);
-  if (name === '') return createErrorEntry('missingName', text);
-
-  const numberCell = header.numberIndex === undefined ? undefined : cells[header.numberIndex];
-  return numberCell ? createPlayerEntry(name, numberCell) : parseEntry(name);
 }
