@@ -6,6 +6,7 @@ import {
   isCatchUpNeeded,
   markPlayerOut,
   type NextRotation,
+  type PlayerExit,
   setClock,
   skipRotation,
   swapKeeper,
@@ -15,8 +16,6 @@ import { formatDuration } from '@/lib';
 import { applyChangeWithoutUndo } from './lineup-change';
 import { formatExitTitle } from './player-text';
 import type { GameController } from './use-game-controller';
-
-type PlayerExit = Parameters<typeof markPlayerOut>[1];
 
 export function openRotationSheet(controller: GameController, { rotation }: NextRotation): void {
   const { game, nowMs, openSheet } = controller;
