@@ -13,7 +13,7 @@ import {
 } from './saved-game-storage';
 
 /** Loaded games are ordered newest first. */
-export type TeamHistory =
+type TeamHistory =
   { status: 'loading' } | { status: 'failed' } | ({ status: 'loaded' } & TeamGames);
 
 const LOADING_HISTORY: TeamHistory = { status: 'loading' };

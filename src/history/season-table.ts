@@ -3,7 +3,7 @@ import { createEmptyTotals, type Season, type SeasonTotals } from './season';
 export type RosterPlayer = SeasonTotals['player'] & { active: boolean };
 
 /** Each list starts with the player who is furthest behind. */
-export type SeasonTable = { squad: SeasonTotals[]; formerPlayers: SeasonTotals[] };
+type SeasonTable = { squad: SeasonTotals[]; formerPlayers: SeasonTotals[] };
 
 function compareTotals(a: SeasonTotals, b: SeasonTotals): number {
   return Number(b.gameCount > 0) - Number(a.gameCount > 0) || a.deviationSec - b.deviationSec;

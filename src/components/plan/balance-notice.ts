@@ -7,7 +7,7 @@ import type { PlanDescription } from './plan-description';
 /** The chart shows the figures of any further players. */
 const MAX_LISTED_AMOUNT_COUNT = 3;
 
-export type BalanceNotice = { tone: Tone; title: string; message: string };
+type BalanceNotice = { tone: Tone; title: string; message: string };
 
 /** Returns one sentence for each amount, such as "Ava and Leo get 10:00 less." */
 function formatShortPlayers({ shortPlayers }: PlanBalance): string {

@@ -52,9 +52,9 @@ function getFairness(game: Game, balance: PlanBalance, rangeSec: number): Fairne
   if (!balance.isEven) {
     return balance.isBestPossible && !hasManualRotations(game) ? 'bestPossible' : 'uneven';
   }
+  if (rangeSec > MAX_EVEN_SPREAD_SEC) return 'proportional';
   if (hasNoBench(game)) return 'noBench';
-  if (rangeSec === 0) return 'identical';
-  return rangeSec <= MAX_EVEN_SPREAD_SEC ? 'even' : 'proportional';
+  return rangeSec === 0 ? 'identical' : 'even';
 }
 
 function formatSchedule(game: Game): string {

@@ -1,9 +1,17 @@
-import { getGameSummary } from '@/game-state';
+import * as fc from 'fast-check';
+
+import { endGame, getGameSummary, hasKickedOff } from '@/game-state';
 import { createId } from '@/lib';
+import {
+  gameScenarioArbitrary,
+  PROPERTY_PARAMETERS,
+  runScenario,
+} from '@tests/support/game-arbitraries';
 import { createPlayers } from '@tests/support/game-builders';
 import { createDisruptedGame, createSummary, finishGame } from '@tests/support/history-builders';
 import { readAllStoredTexts } from '@tests/support/storage-faults';
 
+import { packGame, savedGameSchema } from '../saved-game-format';
 import { readTeamGames, writeGame } from '../saved-game-storage';
 
 /** 16 players with 30-character names in a 70-minute game with an injury and a late arrival. */
@@ -32,6 +40,18 @@ test.each([
   await writeGame(game);
 
   expect(await readTeamGames('team-1')).toEqual({ games: [game], unreadableCount: 0 });
+});
+
+test('packing loses nothing after any sequence of actions', () => {
+  const property = fc.property(gameScenarioArbitrary, (scenario) => {
+    const lastStep = runScenario(scenario).at(-1);
+    fc.pre(lastStep !== undefined && hasKickedOff(lastStep.game));
+    const summary = getGameSummary(endGame(lastStep.game, lastStep.nowMs));
+
+    expect(savedGameSchema.parse(packGame(summary))).toEqual(summary);
+  });
+
+  fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 test('keeps shirt number 0', async () => {

@@ -1,4 +1,11 @@
+import * as fc from 'fast-check';
+
 import { editRotation, markPlayerAvailable } from '@/game-state';
+import {
+  gameScenarioArbitrary,
+  PROPERTY_PARAMETERS,
+  runScenario,
+} from '@tests/support/game-arbitraries';
 import { createPausedGame, createReadyGame, NOW_MS } from '@tests/support/game-builders';
 import { NETBALL_OPTIONS } from '@tests/support/history-builders';
 
@@ -81,4 +88,18 @@ test('a late arrival with an equal share of the rest is proportional, not equal'
   const { fairness } = describePlan(markPlayerAvailable(game, 'kai', NOW_MS));
 
   expect(fairness).toBe('proportional');
+});
+
+test('projected times more than 60 s apart are explained after any sequence of actions', () => {
+  const property = fc.property(gameScenarioArbitrary, (scenario) => {
+    const unexplainedSteps = runScenario(scenario).filter(({ game, nowMs }) => {
+      const description = describePlan(game, nowMs);
+      const rangeSec = description.maxSec - description.minSec;
+      return rangeSec > 60 && !getBalanceNotice(game, description)?.message;
+    });
+
+    expect(unexplainedSteps.length).toBe(0);
+  });
+
+  fc.assert(property, PROPERTY_PARAMETERS);
 });
