@@ -4,6 +4,7 @@ import { useGameStore } from '@/game';
 import { gameSchema, hasKickedOff } from '@/game-state';
 import { MS_PER_SEC } from '@/lib';
 import { createPersistedStore } from '@/storage';
+import { findTeam, useTeamStore } from '@/team';
 
 import { savedLineupSchema } from './lineup/saved-lineup';
 
@@ -62,4 +63,9 @@ useGameStore.subscribe(({ game }, { game: previousGame }) => {
   if (game && previousGame && hasKickedOff(game) && !hasKickedOff(previousGame)) {
     discardDrafts((draft) => draft.teamId === game.teamId);
   }
+});
+
+// Only a team that was present counts as deleted: while teams are unread, every draft is kept.
+useTeamStore.subscribe((_state, { teams: previousTeams }) => {
+  discardDrafts(({ teamId }) => previousTeams.some(({ id }) => id === teamId) && !findTeam(teamId));
 });

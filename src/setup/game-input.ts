@@ -20,5 +20,7 @@ export function createGameInput(team: Team, config: GameConfig, lineup: Starting
 
 /** The planner is deterministic, so inputs with the same key have the same plan. */
 export function getInputKey(input: GameInput): string {
-  return JSON.stringify(input);
+  // The order of a player's properties can change when the roster is stored and read again.
+  const players = input.players.map((player) => JSON.stringify(player, Object.keys(player).sort()));
+  return JSON.stringify({ ...input, players });
 }

@@ -1,9 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { pressButton, pressControl } from '@tests/support/app-driver';
 import { createStoredHistory, createSummary } from '@tests/support/history-builders';
 import { dragPlayer, getLineupNames, launchToLineup } from '@tests/support/setup-driver';
+
+function runAccessibilityAction(label, actionName) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+}
 
 describe('dragging', () => {
   test('reorders the bench', async () => {
@@ -74,11 +79,19 @@ describe('without dragging', () => {
   ])('the screen-reader action "%s" moves the player', async (actionName, expectedNames) => {
     await launchToLineup();
 
-    fireEvent(screen.getByLabelText('Isla, Bench'), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+    runAccessibilityAction('Isla, Bench', actionName);
 
     expect(getLineupNames('Bench')).toEqual(expectedNames);
+  });
+
+  test('a screen reader announces the result of a move', async () => {
+    await launchToLineup();
+
+    runAccessibilityAction('Isla, Bench', 'field');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Isla: Field, 5 of 5. Zoe moves to the bench',
+    );
   });
 });
 
@@ -130,4 +143,18 @@ describe('after a saved game', () => {
 
     expect(getLineupNames('Bench')).toEqual(['Mia', 'Leo', 'Zoe']);
   });
+});
+
+test('the players with the shorter share last game get the longer share', async () => {
+  const config = { onFieldCount: 7, breaks: 'quarters', planMode: 'breaksOnly' };
+  const lastGame = createSummary({ playerCount: 10, ...config });
+  const shortPlayers = lastGame.players.filter(({ playedSec }) => playedSec === 1200);
+  await launchToLineup({ playerCount: 10, config, storedData: createStoredHistory([lastGame]) });
+
+  await pressButton('Build plan');
+
+  const namePattern = shortPlayers.map(({ name }) => name).join('|');
+  expect(screen.getAllByLabelText(new RegExp(`^(${namePattern}), projected 30:00`))).toHaveLength(
+    2,
+  );
 });

@@ -55,6 +55,13 @@ test('61 available players block the plan', async () => {
   expect(getBuildButton()).toBeDisabled();
 });
 
+test('a long lineup mounts only the rows near the viewport', async () => {
+  await launchToLineup({ playerCount: 200 });
+
+  expect(screen.queryByLabelText('Player100, Bench')).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('Player20, Bench')).toBeOnTheScreen();
+});
+
 test('a sport without a keeper has no keeper controls', async () => {
   await launchToLineup({ sport: 'Basketball' });
 

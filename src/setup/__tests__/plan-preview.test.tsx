@@ -37,7 +37,9 @@ test('breaks only names the split', async () => {
 
   await pressControl('radio', /^Breaks only/);
 
-  expect(screen.getByText('8 play 30:00 and 2 play 20:00')).toBeOnTheScreen();
+  expect(
+    screen.getByText('8 play 30:00 and 2 play 20:00, the fairest possible split'),
+  ).toBeOnTheScreen();
 });
 
 test('a squad without a bench is told so', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { clearActiveGame, useGameStore } from '@/game';
+import { deleteTeam } from '@/team';
 import { deletePlayer } from '@/team/player-actions';
 import { flushEffects, launchApp, pressButton, relaunchApp } from '@tests/support/app-driver';
 import {
@@ -10,6 +11,8 @@ import {
 } from '@tests/support/game-builders';
 import { createReturningCoachData } from '@tests/support/setup-builders';
 import { dragPlayer, getLineupNames, launchToLineup } from '@tests/support/setup-driver';
+
+import { useDraftStore } from '../draft-store';
 
 const SEC_PER_WEEK = 7 * 24 * 60 * 60;
 
@@ -94,6 +97,14 @@ describe('an absence', () => {
     await pressButton('Play Harbour Hawks');
 
     expect(getLineupNames('Unavailable')).toEqual(['Finn']);
+  });
+
+  test('is deleted with the team', async () => {
+    await pressButtons('Back', 'Back');
+
+    await act(async () => deleteTeam('team-1'));
+
+    expect(useDraftStore.getState().drafts).toEqual([]);
   });
 
   test('is forgotten after kick-off', async () => {

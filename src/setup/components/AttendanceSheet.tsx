@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { estimateMaxNameWidth } from '@/components/player-names';
 import { Button, Sheet } from '@/components/ui';
 
 import { AttendanceTile } from './AttendanceTile';
 import { applyAttendance } from '../lineup/attendance';
 import { formatAttendance } from '../lineup/labels';
 import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
+
+const NAME_FONT_SIZE = 15;
+
+/** Two lines of a half-width tile. */
+const MAX_TWO_COLUMN_NAME_WIDTH = 170;
 
 type Props = {
   /** In roster order, so that a tile stays where it is when it is tapped. */
@@ -21,6 +27,7 @@ export function AttendanceSheet({ players, lineup, onChange, onClose }: Props): 
   const [initialLineup] = useState(lineup);
   const absentIds = lineup.unavailable.map(({ id }) => id);
   const isEveryonePresent = absentIds.length === 0;
+  const hasLongNames = estimateMaxNameWidth(players, NAME_FONT_SIZE) > MAX_TWO_COLUMN_NAME_WIDTH;
 
   function setAbsentIds(playerIds: string[]): void {
     onChange(applyAttendance(initialLineup, playerIds));
@@ -53,6 +60,7 @@ export function AttendanceSheet({ players, lineup, onChange, onClose }: Props): 
           <AttendanceTile
             key={player.id}
             player={player}
+            isFullWidth={hasLongNames}
             isPresent={!absentIds.includes(player.id)}
             onPress={() => togglePlayer(player.id)}
           />

@@ -5,13 +5,13 @@ import { AppText, Icon, Shirt } from '@/components/ui';
 
 import type { DraftPlayer } from '../lineup/lineup';
 
-type Props = { player: DraftPlayer; isPresent: boolean; onPress: () => void };
+type Props = { player: DraftPlayer; isPresent: boolean; isFullWidth: boolean; onPress: () => void };
 
-export function AttendanceTile({ player, isPresent, onPress }: Props): ReactElement {
+export function AttendanceTile({ player, isPresent, isFullWidth, onPress }: Props): ReactElement {
   const statusColor = isPresent ? 'success' : 'danger';
   const stateClass = isPresent ? 'border-border bg-card' : 'border-danger-tint bg-danger-tint';
   return (
-    <View className="w-1/2 p-1">
+    <View className={`p-1 ${isFullWidth ? 'w-full' : 'w-1/2'}`}>
       <Pressable
         role="checkbox"
         aria-label={player.name}
@@ -21,9 +21,7 @@ export function AttendanceTile({ player, isPresent, onPress }: Props): ReactElem
       >
         <Shirt player={player} variant={isPresent ? 'field' : 'bench'} />
         <View className="flex-1">
-          <AppText variant="label" numberOfLines={1}>
-            {player.name}
-          </AppText>
+          <AppText variant="label">{player.name}</AppText>
           <View className="flex-row items-center gap-1">
             <Icon
               name={isPresent ? 'checkmark-circle' : 'close-circle'}

@@ -10,7 +10,7 @@ import { LAYOUT_TIMING, ROW_HEIGHT } from '../drag/board-layout';
 import { createDragGesture, type DragContext } from '../drag/drag-gesture';
 import type { LineupSlot } from '../lineup/lineup';
 
-const LONG_PRESS_MS = 250;
+export const LONG_PRESS_MS = 300;
 const LIFT_SCALE = 1.03;
 const LIFT_ROTATION = '-1.2deg';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Screen, ScreenHeader } from '@/components/ui';
+import { Button, FieldError, Screen, ScreenHeader } from '@/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 import { saveTeamConfig } from '@/team';
@@ -24,26 +24,29 @@ function GameSetupForm({ draft }: { draft: GameDraft }): ReactElement {
   const form = { draft, setFieldValidity };
   // A vacancy that was left in Lineup must not distort the preview.
   const lineup = useMemo(() => fitField(draft.lineup), [draft.lineup]);
+  const isConfigInvalid = hasConfigError(draft.config, lineup);
 
   function openLineup(): void {
     Keyboard.dismiss();
-    runGuarded(() => {
-      // Edits are saved as they happen, but first values that were accepted unchanged are not.
-      const limit = saveTeamConfig(draft.team.id, draft.config);
-      if (!limit) navigation.navigate('Lineup', { teamId: draft.team.id });
-      return limit;
-    });
+    // Edits are saved as they happen, but first values that were accepted unchanged are not.
+    runGuarded(
+      () => saveTeamConfig(draft.team.id, draft.config),
+      () => navigation.navigate('Lineup', { teamId: draft.team.id }),
+    );
   }
 
   return (
     <Screen
       header={<ScreenHeader title={TITLE} subtitle="Step 1 of 3" />}
       footer={
-        <Button
-          label="Choose lineup"
-          disabled={hasInvalidField || hasConfigError(draft.config, lineup)}
-          onPress={openLineup}
-        />
+        <>
+          {isConfigInvalid && <FieldError message="Check the Rotations section to continue." />}
+          <Button
+            label="Choose lineup"
+            disabled={hasInvalidField || isConfigInvalid}
+            onPress={openLineup}
+          />
+        </>
       }
     >
       <GameFormatSection form={form} />

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { LineupRow } from './LineupRow';
 import { LineupSection } from './LineupSection';
@@ -7,7 +7,9 @@ import { getBoardLayout, getRowCounts, getSlotTop } from '../drag/board-layout';
 import type { BoardViewport } from '../drag/drag-gesture';
 import { getDragPreview } from '../drag/drag-preview';
 import { useLineupDrag } from '../drag/use-lineup-drag';
+import { useRenderWindow } from '../drag/use-render-window';
 import { getPlannedKeeper } from '../lineup/keepers';
+import { describeMove } from '../lineup/labels';
 import {
   getSlot,
   movePlayer,
@@ -28,14 +30,19 @@ type Props = {
 /** Field, Bench and Unavailable. Their rows are siblings, so a row keeps its view when it moves. */
 export function LineupBoard({ lineup, viewport, onChange, onSelectPlayer }: Props): ReactElement {
   const { dragContext, move } = useLineupDrag(lineup, onChange, viewport);
+  const { minTop, maxTop } = useRenderWindow(viewport.scrollY);
   const { liftedId, displayedLineup, resultingLineup } = getDragPreview(lineup, move);
   const layout = getBoardLayout(getRowCounts(displayedLineup));
   const plannedKeeperId = getPlannedKeeper(resultingLineup)?.id;
   // Content that shrinks during a drag would scroll under the finger.
   const height = Math.max(layout.height, getBoardLayout(dragContext.rowCounts).height);
 
-  const handleMove = useCallback(
-    (player: DraftPlayer, target: LineupSlot) => onChange(movePlayer(lineup, player, target)),
+  const moveAndAnnounce = useCallback(
+    (player: DraftPlayer, target: LineupSlot) => {
+      const result = movePlayer(lineup, player, target);
+      onChange(result);
+      AccessibilityInfo.announceForAccessibility(describeMove(lineup, result, player));
+    },
     [lineup, onChange],
   );
 
@@ -54,8 +61,12 @@ export function LineupBoard({ lineup, viewport, onChange, onSelectPlayer }: Prop
         isDropTarget={move?.target.position === position}
       />
     );
-    const rows = lineup[position].map((player, index) => {
+    const rows = lineup[position].flatMap((player, index) => {
       const displayedSlot = getSlot(displayedLineup, player.id);
+      const top = getSlotTop(layout, displayedSlot);
+      const isLifted = player.id === liftedId;
+      if (!isLifted && (top < minTop || top > maxTop)) return [];
+
       return (
         <LineupRow
           key={player.id}
@@ -63,12 +74,12 @@ export function LineupBoard({ lineup, viewport, onChange, onSelectPlayer }: Prop
           position={position}
           index={index}
           resultingPosition={getSlot(resultingLineup, player.id).position}
-          top={getSlotTop(layout, displayedSlot)}
+          top={top}
           hasDivider={displayedSlot.index > 0}
-          isLifted={player.id === liftedId}
+          isLifted={isLifted}
           isPlannedKeeper={player.id === plannedKeeperId}
           dragContext={dragContext}
-          onMove={handleMove}
+          onMove={moveAndAnnounce}
           onPress={onSelectPlayer}
         />
       );

@@ -25,11 +25,10 @@ export function LineupFooter({ draft, onOpenSheet, onOpenSetup }: Props): ReactE
   const isSetupInvalid = preventsRotations(config);
 
   function openPlan(): void {
-    runGuarded(() => {
-      const limit = checkNewGame(team.id, listAvailablePlayers(lineup).length);
-      if (!limit) navigation.navigate('Plan', { teamId: team.id });
-      return limit;
-    });
+    runGuarded(
+      () => checkNewGame(team.id, listAvailablePlayers(lineup).length),
+      () => navigation.navigate('Plan', { teamId: team.id }),
+    );
   }
 
   return (

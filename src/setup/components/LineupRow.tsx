@@ -3,7 +3,7 @@ import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
 import { AppText, Divider, Pill, Shirt } from '@/components/ui';
 
-import { DraggableRow } from './DraggableRow';
+import { DraggableRow, LONG_PRESS_MS } from './DraggableRow';
 import type { DragContext } from '../drag/drag-gesture';
 import { getMoveActions } from '../lineup/accessibility-actions';
 import { getShirtVariant, TITLE_BY_POSITION } from '../lineup/labels';
@@ -73,6 +73,9 @@ export const LineupRow = memo(function LineupRow(props: Props): ReactElement {
         accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runMoveAction}
         onPress={() => props.onPress(player)}
+        // A long press starts a drag. Handling it keeps its release from counting as a tap.
+        onLongPress={() => undefined}
+        delayLongPress={LONG_PRESS_MS}
         className="flex-1 flex-row items-center gap-3 pl-3.5 active:opacity-60"
       >
         <Shirt player={player} variant={getShirtVariant(player, resultingPosition)} />
@@ -80,6 +83,7 @@ export const LineupRow = memo(function LineupRow(props: Props): ReactElement {
           variant="label"
           color={resultingPosition === 'unavailable' ? 'secondary' : 'primary'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           className="flex-1"
         >
           {player.name}

@@ -30,6 +30,7 @@ type Props = {
 export function PlanModeTile({ planMode, description, isSelected, onPress }: Props): ReactElement {
   const label = LABEL_BY_PLAN_MODE[planMode];
   const detailLines = description ? formatFigures(description) : HINT_BY_PLAN_MODE[planMode];
+  const stateClass = isSelected ? 'border-brand-fill bg-brand-fill' : 'border-border bg-card';
 
   return (
     <View className="w-1/2 p-1">
@@ -38,7 +39,7 @@ export function PlanModeTile({ planMode, description, isSelected, onPress }: Pro
         aria-label={[label, ...detailLines].join(', ')}
         aria-checked={isSelected}
         onPress={onPress}
-        className={`grow justify-between rounded-tile px-3 py-2 active:opacity-70 ${isSelected ? 'bg-brand-fill' : 'bg-muted'}`}
+        className={`grow justify-between rounded-tile border px-3 py-2 active:opacity-70 ${stateClass}`}
       >
         <AppText variant="label" color={isSelected ? 'on-brand' : 'primary'}>
           {label}

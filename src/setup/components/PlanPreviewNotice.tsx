@@ -26,7 +26,7 @@ export function PlanPreviewNotice({ config, lineupError, description }: Props): 
       <Notice
         tone="danger"
         title="This game has no breaks"
-        message="Choose Half or Quarters above, so that subs have a break to come on at."
+        message="Choose Half or Quarters above, or another way to rotate."
       />
     );
   }
@@ -44,11 +44,9 @@ export function PlanPreviewNotice({ config, lineupError, description }: Props): 
       <Notice tone="neutral" icon="time" title="Planning…" message="Sharing out the minutes" />
     );
   }
-  return (
-    <Notice
-      tone={description.tone}
-      title={description.scheduleText}
-      message={description.resultText}
-    />
-  );
+
+  const { fairness, tone, scheduleText, resultText } = description;
+  const message =
+    fairness === 'bestPossible' ? `${resultText}, the fairest possible split` : resultText;
+  return <Notice tone={tone} title={scheduleText} message={message} />;
 }

@@ -27,13 +27,13 @@ function DraftPlanView({ draft }: { draft: GameDraft }): ReactElement {
   }
 
   function startGame(): void {
-    runGuarded(() => {
-      const limit = checkNewGame(draft.team.id, listAvailablePlayers(draft.lineup).length);
-      if (limit) return limit;
-      setActiveGame({ ...game, id: createId() });
-      openGame(game);
-      return undefined;
-    });
+    runGuarded(
+      () => checkNewGame(draft.team.id, listAvailablePlayers(draft.lineup).length),
+      () => {
+        setActiveGame({ ...game, id: createId() });
+        openGame(game);
+      },
+    );
   }
 
   function requestStart(): void {

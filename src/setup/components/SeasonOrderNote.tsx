@@ -14,7 +14,7 @@ export function SeasonOrderNote({ draft: { lineup, roster, setLineup } }: Props)
   const followsProposal = proposal.field.every((player) => lineup.field.includes(player));
 
   return (
-    <View className="-mb-2 mt-1.5 min-h-11 flex-row items-center gap-2.5 px-3">
+    <View className="-mb-1 mt-1.5 min-h-11 flex-row items-center gap-2.5 px-3">
       <Icon name="sparkles" color="brand" />
       <AppText variant="caption" color="secondary" className="flex-1">
         {followsProposal

@@ -7,7 +7,7 @@ import { createGame, DEFAULT_GAME_CONFIG, type GameInput } from '@/game-state';
 import { getInputKey } from '../game-input';
 import { PLAN_MODES, type PlanModeType } from './plan-modes';
 
-const PLANNING_INTERVAL_MS = 80;
+const PLANNING_INTERVAL_MS = 50;
 
 export type PlanDescription = ReturnType<typeof describePlan>;
 

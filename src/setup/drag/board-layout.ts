@@ -12,7 +12,7 @@ export type RowCounts = Record<Position, number>;
 /** The card of one list, below its header. top is relative to the board. */
 export type SectionFrame = { top: number; height: number };
 
-export type BoardLayout = Record<Position, SectionFrame> & { height: number };
+type BoardLayout = Record<Position, SectionFrame> & { height: number };
 
 export function getRowCounts(lineup: StartingLineup): RowCounts {
   return {

@@ -26,8 +26,14 @@ export type BoardViewport = {
 
 export type DragMove = { source: LineupSlot; target: LineupSlot };
 
-/** startViewportY is the top of the row, relative to the viewport, when it was lifted. */
-export type DragSession = { move: DragMove; startViewportY: number; translationY: number };
+export type DragSession = {
+  /** Identifies the gesture that lifted the row. */
+  handlerTag: number;
+  move: DragMove;
+  /** The top of the row, relative to the viewport, when it was lifted. */
+  startViewportY: number;
+  translationY: number;
+};
 
 /** What a drag uses on the UI thread. The callbacks run on the JavaScript thread. */
 export type DragContext = {
@@ -49,14 +55,14 @@ export function isSameSlot(first: LineupSlot, second: LineupSlot): boolean {
   return first.position === second.position && first.index === second.index;
 }
 
-function startDrag(context: DragContext, source: LineupSlot): void {
+function startDrag(context: DragContext, source: LineupSlot, handlerTag: number): void {
   'worklet';
   const { viewport } = context;
   const rowTop = getSlotTop(getBoardLayout(context.rowCounts), source);
   const startViewportY = rowTop + viewport.boardTop.get() - viewport.scrollY.get();
   const move = { source, target: source };
   context.liftedTop.set(rowTop);
-  context.session.set({ move, startViewportY, translationY: 0 });
+  context.session.set({ handlerTag, move, startViewportY, translationY: 0 });
   scheduleOnRN(context.onLift, move);
 }
 
@@ -102,23 +108,23 @@ export function scrollAtEdge(context: DragContext, frameDurationMs: number): voi
 }
 
 /** Returns undefined while another row is being dragged, so that a second finger is ignored. */
-function getOwnSession(context: DragContext, source: LineupSlot): DragSession | undefined {
+function getOwnSession(context: DragContext, handlerTag: number): DragSession | undefined {
   'worklet';
   const session = context.session.get();
-  return session && isSameSlot(session.move.source, source) ? session : undefined;
+  return session?.handlerTag === handlerTag ? session : undefined;
 }
 
 export function createDragGesture(context: DragContext, source: LineupSlot): PanGesture {
   return Gesture.Pan()
-    .onStart(() => {
-      if (!context.session.get()) startDrag(context, source);
+    .onStart(({ handlerTag }) => {
+      if (!context.session.get()) startDrag(context, source, handlerTag);
     })
-    .onUpdate(({ translationY }) => {
-      const session = getOwnSession(context, source);
+    .onUpdate(({ handlerTag, translationY }) => {
+      const session = getOwnSession(context, handlerTag);
       if (session) updateDrag(context, { ...session, translationY });
     })
-    .onEnd((_event, isCompleted) => {
-      const session = getOwnSession(context, source);
+    .onEnd(({ handlerTag }, isCompleted) => {
+      const session = getOwnSession(context, handlerTag);
       if (!session) return;
       context.session.set(null);
       scheduleOnRN(context.onRelease, isCompleted ? session.move : { source, target: source });

@@ -10,7 +10,7 @@ export type StartingLineup = Record<Position, readonly DraftPlayer[]> & {
   plannedKeeperId?: string;
 };
 
-/** index refers to the list at position without the player who is being moved. */
+/** As the target of a move, index is the player's index afterwards, clamped to the list. */
 export type LineupSlot = { position: Position; index: number };
 
 export const POSITIONS = ['field', 'bench', 'unavailable'] as const;

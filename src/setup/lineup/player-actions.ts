@@ -1,10 +1,9 @@
 import type { IconName } from '@/components/ui';
 
 import { getKeeper, setKeeper, setNonRotating } from './keepers';
-import { MOVE_LABEL_BY_POSITION } from './labels';
+import { describeSideEffect, MOVE_LABEL_BY_POSITION } from './labels';
 import {
   getSlot,
-  listPlayers,
   moveToPosition,
   POSITIONS,
   type DraftPlayer,
@@ -26,12 +25,10 @@ function createMoveAction(
   position: Position,
 ): PlayerAction {
   const result = moveToPosition(lineup, player, position);
-  const affectedPlayer = listPlayers(result).find(
-    (other) => other.id !== player.id && other.position !== getSlot(lineup, other.id).position,
-  );
+
   return {
     title: MOVE_LABEL_BY_POSITION[position],
-    subtitle: affectedPlayer && `${affectedPlayer.name} moves to the ${affectedPlayer.position}`,
+    subtitle: describeSideEffect(lineup, result, player),
     icon: ICON_BY_POSITION[position],
     result,
   };

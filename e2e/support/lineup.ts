@@ -1,0 +1,31 @@
+import { createReturningCoachData } from '@tests/support/setup-builders';
+
+export async function openLineup(app, options = {}) {
+  await app.launch({ storedData: createReturningCoachData(options) });
+  await app.pressButton('Play Harbour Hawks');
+  await app.expectText('Attendance');
+}
+
+function getDragHandle(page, playerId) {
+  return page.getByTestId(`drag-handle-${playerId}`);
+}
+
+export async function getRowY(page, playerId) {
+  const { y, height } = await getDragHandle(page, playerId).boundingBox();
+  return y + height / 2;
+}
+
+export async function liftRow(page, playerId) {
+  await getDragHandle(page, playerId).hover();
+  await page.mouse.down();
+}
+
+export async function movePointerTo(page, y) {
+  await page.mouse.move(page.viewportSize().width / 2, y, { steps: 20 });
+}
+
+/** Drags the row of playerId onto the row of targetId without releasing it. */
+export async function dragOverRow(page, playerId, targetId) {
+  await liftRow(page, playerId);
+  await movePointerTo(page, await getRowY(page, targetId));
+}
