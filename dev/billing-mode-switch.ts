@@ -1,18 +1,9 @@
 import { DevSettings, Linking, Platform } from 'react-native';
 
 import { BILLING_MODE_DESCRIPTIONS, type BillingFake, type BillingMode } from './billing-fake';
+import { parseQueryOption } from './query-option';
 
 const BILLING_MODES = Object.keys(BILLING_MODE_DESCRIPTIONS) as BillingMode[];
-
-/** Returns the mode in the `billing` query parameter of url, or undefined without one. */
-function parseBillingMode(url: string): BillingMode | undefined {
-  const parameter = new URL(url).searchParams.get('billing');
-  if (parameter === null) return undefined;
-
-  const mode = BILLING_MODES.find((candidate) => candidate === parameter);
-  if (mode) return mode;
-  throw new Error(`billing must be one of ${BILLING_MODES.join(', ')}, received "${parameter}"`);
-}
 
 /** Selects the mode from React Native's dev menu, and from `?billing=<mode>` in the launch URL. */
 export async function installBillingModeSwitch(billing: BillingFake): Promise<void> {
@@ -25,6 +16,6 @@ export async function installBillingModeSwitch(billing: BillingFake): Promise<vo
   }
 
   const launchUrl = await Linking.getInitialURL();
-  const launchMode = launchUrl ? parseBillingMode(launchUrl) : undefined;
+  const launchMode = launchUrl ? parseQueryOption(launchUrl, 'billing', BILLING_MODES) : undefined;
   if (launchMode) billing.setMode(launchMode);
 }

@@ -1,18 +1,9 @@
 import type { AlertPermission, AudioService, Services } from '@/services';
 
 import { createAlertFake } from './alert-fake';
+import { parseQueryOption } from './query-option';
 
 const PERMISSIONS: AlertPermission[] = ['granted', 'requestable', 'denied'];
-
-/** Returns the `notifications` query parameter of url, which defaults to granted. */
-function parsePermission(url: string): AlertPermission {
-  const parameter = new URL(url).searchParams.get('notifications') ?? 'granted';
-  const permission = PERMISSIONS.find((candidate) => candidate === parameter);
-  if (permission) return permission;
-  throw new Error(
-    `notifications must be one of ${PERMISSIONS.join(', ')}, received "${parameter}"`,
-  );
-}
 
 /** A browser rejects playback until the page has been clicked, for example after a reload. */
 function withAutoplayGuard(audio: AudioService): AudioService {
@@ -26,9 +17,10 @@ function withAutoplayGuard(audio: AudioService): AudioService {
 
 /** Adapts the device services to a browser, which cannot schedule local notifications. */
 export function createPreviewServices(deviceServices: Services): Services {
+  const permission = parseQueryOption(window.location.href, 'notifications', PERMISSIONS);
   return {
     ...deviceServices,
-    alertScheduler: createAlertFake({ permission: parsePermission(window.location.href) }),
+    alertScheduler: createAlertFake({ permission }),
     audio: withAutoplayGuard(deviceServices.audio),
   };
 }
