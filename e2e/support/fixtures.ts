@@ -97,7 +97,7 @@ export const test = base.extend({
 
       /** Waits for expectedText, then writes screenshots/<device>/<name>.png. */
       async captureScreen(name, expectedText) {
-        await this.expectText(expectedText);
+        if (expectedText) await this.expectText(expectedText);
         await finishAnimations();
         if (fontScale !== 1) await page.evaluate(scaleFonts, fontScale);
         const deviceName = testInfo.project.name.replace('screenshots-', '');
