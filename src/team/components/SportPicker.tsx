@@ -23,7 +23,7 @@ export function SportPicker({ value, error, onChange }: Props): ReactElement {
     setIsTyping(true);
   }
 
-  if (isTyping || error !== undefined) {
+  if (isTyping) {
     return (
       <View>
         <TextField
@@ -38,6 +38,7 @@ export function SportPicker({ value, error, onChange }: Props): ReactElement {
         <View className="items-start">
           <TextButton
             label="Choose from the list"
+            disabled={error !== undefined}
             variant="captionStrong"
             onPress={() => setIsTyping(false)}
           />
