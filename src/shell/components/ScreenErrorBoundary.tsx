@@ -58,9 +58,7 @@ function ErrorScreen(): ReactElement {
         icon="bandage"
         title="Something went wrong"
         message={
-          hasGame
-            ? 'Your game is safe, and the clock has kept its time.'
-            : 'Your teams and saved games are safe.'
+          hasGame ? 'Your game and its clock are safe.' : 'Your teams and saved games are safe.'
         }
       >
         {hasGame && (
