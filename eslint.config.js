@@ -69,7 +69,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/__tests__/**', '__mocks__/**', 'tests/**', 'e2e/**'],
+    ignores: ['**/__tests__/**', '__mocks__/**', 'tests/**', 'e2e/**', 'benchmark/app/**'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -9,6 +9,7 @@ const PREVIEW_URL = process.env.PREVIEW_URL;
 
 type DeviceOptions = { safeAreaInsets: { top: number; bottom: number }; fontScale: number };
 
+const executablePath = findChromium();
 const screenshots = { testDir: 'e2e/screenshots' };
 const layoutScreenshots = { ...screenshots, grep: /@layout/ };
 
@@ -19,7 +20,7 @@ export default defineConfig<DeviceOptions>({
   expect: { timeout: 15_000 },
   use: {
     baseURL: PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
@@ -30,6 +31,13 @@ export default defineConfig<DeviceOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmark/app',
+      testMatch: '*.spec.ts',
+      timeout: 600_000,
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
     { name: 'screenshots-light', ...screenshots },
     { name: 'screenshots-dark', ...screenshots, use: { colorScheme: 'dark' } },
     { name: 'screenshots-large-text', ...layoutScreenshots, use: { fontScale: 1.3 } },
