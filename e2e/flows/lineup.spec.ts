@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures';
-import { dragOverRow, getRowY, liftRow, movePointerTo, openLineup } from '../support/lineup';
+import {
+  dragOverRow,
+  getRowY,
+  liftRow,
+  movePointerTo,
+  openLineup,
+  waitForIdleRows,
+} from '../support/lineup';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -54,6 +61,7 @@ test('a row can be dragged again after it has changed lists', async ({ app, page
 test('a long press on the name drags the row without opening its sheet', async ({ app, page }) => {
   await openLineup(app);
 
+  await waitForIdleRows(page);
   await page.getByRole('button', { name: 'Finn, Bench' }).hover();
   await page.mouse.down();
   await page.clock.runFor(400);

@@ -95,8 +95,6 @@ test('lineup and its sheets', async ({ app, page }) => {
 test('lineup while dragging', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openLineup(app, TEAM_WITH_KEEPER);
-  // A hover that has to wait for the screen to accept touches would scroll the list.
-  await page.clock.runFor(500);
   await dragOverRow(page, 'kai', 'mia');
   await page.clock.runFor(300);
   await app.captureScreen('lineup-dragging', 'To bench');

@@ -15,7 +15,14 @@ export async function getRowY(page, playerId) {
   return y + height / 2;
 }
 
+/** A hover on a row that is moving or not yet touchable is retried, and each retry scrolls. */
+export async function waitForIdleRows(page) {
+  await page.getByRole('heading', { name: 'Lineup' }).hover();
+  await page.clock.runFor(500);
+}
+
 export async function liftRow(page, playerId) {
+  await waitForIdleRows(page);
   await getDragHandle(page, playerId).hover();
   await page.mouse.down();
 }
