@@ -1,5 +1,5 @@
-export { NewTeamScreen } from './components/NewTeamScreen';
-export { PasteRosterScreen } from './components/PasteRosterScreen';
+export { NewTeamScreen } from './components/details/NewTeamScreen';
+export { PasteRosterScreen } from './components/paste/PasteRosterScreen';
 export { TeamScreen } from './components/TeamScreen';
 export { DEMO_SQUAD_SIZE_RANGE, DEMO_TEAM_ID } from './demo-team';
 export { getSport, type GameFormat } from './sports';

@@ -8,9 +8,9 @@ import { checkEditTeam } from '@/subscription';
 
 import { formatTeamSubtitle, getActivePlayers, type Team } from '../team';
 import { useLimitContext, useTeam } from '../team-store';
-import { DemoSquad } from './DemoSquad';
-import { EditableSquad } from './EditableSquad';
-import { ReadOnlySquad } from './ReadOnlySquad';
+import { DemoSquad } from './squad/DemoSquad';
+import { EditableSquad } from './squad/EditableSquad';
+import { ReadOnlySquad } from './squad/ReadOnlySquad';
 import { TeamSheet, type TeamSheetState } from './TeamSheet';
 
 const TABS = [

@@ -4,9 +4,9 @@ import type { GameSummary } from '@/game-state';
 import { DeleteGameSheet } from '@/history';
 
 import type { Player, Team } from '../team';
-import { AddPlayerSheet } from './AddPlayerSheet';
-import { EditPlayerSheet } from './EditPlayerSheet';
-import { EditTeamSheet } from './EditTeamSheet';
+import { EditTeamSheet } from './details/EditTeamSheet';
+import { AddPlayerSheet } from './squad/AddPlayerSheet';
+import { EditPlayerSheet } from './squad/EditPlayerSheet';
 
 export type TeamSheetState =
   | { type: 'editTeam' }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet, showToast } from '@/components/ui';
 import { checkAddPlayers, useLimitGuard } from '@/subscription';
 
-import { deletePlayer } from '../player-actions';
-import { getActivePlayers, type Player, type Team } from '../team';
-import { useLimitContext } from '../team-store';
+import { deletePlayer } from '../../player-actions';
+import { getActivePlayers, type Player, type Team } from '../../team';
+import { useLimitContext } from '../../team-store';
 
 const DELETION_MESSAGE = 'Saved games and season totals keep their minutes.';
 const LIMIT_MESSAGE = 'Your squad is over the free size, so adding them again would need Pro.';

@@ -6,13 +6,13 @@ import { Button, Screen, ScreenHeader } from '@/components/ui';
 import { createId } from '@/lib';
 import { useLimitGuard } from '@/subscription';
 
-import { teamDetailsSchema } from '../input-rules';
-import { addTeam } from '../team-actions';
-import { useExitConfirmation } from '../use-exit-confirmation';
-import { useForm } from '../use-form';
-import { DiscardSheet } from './DiscardSheet';
 import { TeamFields } from './TeamFields';
 import { TeamPreview } from './TeamPreview';
+import { useExitConfirmation } from '../../hooks/use-exit-confirmation';
+import { useForm } from '../../hooks/use-form';
+import { teamDetailsSchema } from '../../input-rules';
+import { addTeam } from '../../team-actions';
+import { DiscardSheet } from '../DiscardSheet';
 
 export function NewTeamScreen(): ReactElement {
   const runGuarded = useLimitGuard();

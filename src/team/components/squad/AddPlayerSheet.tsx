@@ -6,12 +6,12 @@ import { formatCount } from '@/lib';
 import { useHapticFeedback } from '@/preferences';
 import { useIsPro, useLimitGuard } from '@/subscription';
 
-import { formatFreePlayerCount } from '../free-limit-text';
-import { playerFormSchema } from '../input-rules';
-import { addPlayers, checkNewPlayers } from '../player-actions';
-import { getActivePlayers, type Team } from '../team';
-import { useForm } from '../use-form';
 import { PlayerFormSheet } from './PlayerFormSheet';
+import { formatFreePlayerCount } from '../../free-limit-text';
+import { useForm } from '../../hooks/use-form';
+import { playerFormSchema } from '../../input-rules';
+import { addPlayers, checkNewPlayers } from '../../player-actions';
+import { getActivePlayers, type Team } from '../../team';
 
 type Props = { team: Team; onClose: () => void };
 

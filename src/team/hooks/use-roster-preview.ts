@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { findDuplicate, formatDuplicate } from './duplicates';
-import { parseRoster } from './parse-roster';
-import type { AmbiguousRowMode, RosterError, RosterPlayer } from './roster/types';
-import { getActivePlayers, type Player, type Team } from './team';
+import { findDuplicate, formatDuplicate } from '../duplicates';
+import { parseRoster } from '../parse-roster';
+import type { AmbiguousRowMode, RosterError, RosterPlayer } from '../roster/types';
+import { getActivePlayers, type Player, type Team } from '../team';
 
 export type PreviewRow = { player: RosterPlayer; note?: string; isSelected: boolean };
 

@@ -3,9 +3,9 @@ import { FlatList } from 'react-native';
 
 import { CardSegment, CONTENT_COLUMN_CLASS } from '@/components/ui';
 
-import { getActivePlayers, type Player, type Team } from '../team';
 import { AddPlayerRow } from './AddPlayerRow';
 import { PlayerRow } from './PlayerRow';
+import { getActivePlayers, type Player, type Team } from '../../team';
 
 type Props = {
   team: Team;

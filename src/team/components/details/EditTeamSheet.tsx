@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { useLimitGuard } from '@/subscription';
 
-import { teamDetailsSchema } from '../input-rules';
-import type { Team } from '../team';
-import { updateTeamDetails } from '../team-actions';
-import { useForm } from '../use-form';
-import { FormSheet } from './FormSheet';
+import { useForm } from '../../hooks/use-form';
+import { teamDetailsSchema } from '../../input-rules';
+import type { Team } from '../../team';
+import { updateTeamDetails } from '../../team-actions';
+import { FormSheet } from '../FormSheet';
 import { TeamFields } from './TeamFields';
 
 type Props = { team: Team; onClose: () => void };

@@ -5,11 +5,11 @@ import { Button, EmptyState, SectionHeader } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
 import { useIsPro, useLimitGuard } from '@/subscription';
 
-import { checkNewPlayers } from '../player-actions';
-import { getActivePlayers, type Team } from '../team';
 import { FreeLimitMeter } from './FreeLimitMeter';
 import { PlayerList } from './PlayerList';
-import type { TeamSheetState } from './TeamSheet';
+import { checkNewPlayers } from '../../player-actions';
+import { getActivePlayers, type Team } from '../../team';
+import type { TeamSheetState } from '../TeamSheet';
 
 type Props = { team: Team; onOpenSheet: (sheet: TeamSheetState) => void };
 

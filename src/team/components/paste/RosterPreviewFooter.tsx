@@ -5,8 +5,8 @@ import { Button, Notice } from '@/components/ui';
 import { formatCount } from '@/lib';
 import { checkAddPlayers, FREE_PLAYER_LIMIT } from '@/subscription';
 
-import { getActivePlayers, type Team } from '../team';
-import { useLimitContext } from '../team-store';
+import { getActivePlayers, type Team } from '../../team';
+import { useLimitContext } from '../../team-store';
 
 type Props = { team: Team; selectedCount: number; onEdit: () => void; onAdd: () => void };
 

@@ -3,16 +3,16 @@ import { View, type TextInput } from 'react-native';
 
 import { Card, Notice, Shirt, SwitchRow, TextField } from '@/components/ui';
 
-import { findDuplicate, formatDuplicate, type Duplicate } from '../duplicates';
+import { findDuplicate, formatDuplicate, type Duplicate } from '../../duplicates';
+import type { Form } from '../../hooks/use-form';
 import {
   normalizeText,
   shirtNumberTextSchema,
   type PlayerDetails,
   type PlayerFormValues,
-} from '../input-rules';
-import type { Player } from '../team';
-import type { Form } from '../use-form';
-import { FormSheet } from './FormSheet';
+} from '../../input-rules';
+import type { Player } from '../../team';
+import { FormSheet } from '../FormSheet';
 
 const ADVICE_BY_DUPLICATE_FIELD: Record<Duplicate['field'], string | undefined> = {
   name: 'Add an initial to tell them apart.',

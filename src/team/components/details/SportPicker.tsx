@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { AppText, Chip, TextButton, TextField } from '@/components/ui';
 
-import { findSport, SPORTS } from '../sports';
+import { findSport, SPORTS } from '../../sports';
 
 type Props = { value: string; error?: string; onChange: (value: string) => void };
 

@@ -3,8 +3,8 @@ import { Pressable } from 'react-native';
 
 import { Icon, ListRow, Shirt } from '@/components/ui';
 
-import { formatPlayerLabel } from '../player-label';
-import type { PreviewRow } from '../use-roster-preview';
+import type { PreviewRow } from '../../hooks/use-roster-preview';
+import { formatPlayerLabel } from '../../player-label';
 
 type Props = { row: PreviewRow; onToggle: () => void };
 

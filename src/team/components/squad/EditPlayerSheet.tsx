@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { useLimitGuard } from '@/subscription';
 
-import { playerFormSchema } from '../input-rules';
-import { updatePlayer } from '../player-actions';
-import { getActivePlayers, type Player, type Team } from '../team';
-import { useForm } from '../use-form';
 import { DeletePlayerSheet } from './DeletePlayerSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
+import { useForm } from '../../hooks/use-form';
+import { playerFormSchema } from '../../input-rules';
+import { updatePlayer } from '../../player-actions';
+import { getActivePlayers, type Player, type Team } from '../../team';
 
 type Props = { team: Team; player: Player; onClose: () => void };
 

@@ -6,11 +6,11 @@ import { formatCount } from '@/lib';
 import type { ScreenProps } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 
-import { addPlayers } from '../player-actions';
-import type { RosterPlayer } from '../roster/types';
-import { useTeam } from '../team-store';
-import { useExitConfirmation } from '../use-exit-confirmation';
-import { DiscardSheet } from './DiscardSheet';
+import { useExitConfirmation } from '../../hooks/use-exit-confirmation';
+import { addPlayers } from '../../player-actions';
+import type { RosterPlayer } from '../../roster/types';
+import { useTeam } from '../../team-store';
+import { DiscardSheet } from '../DiscardSheet';
 import { RosterPreviewView } from './RosterPreviewView';
 import { RosterTextView } from './RosterTextView';
 

@@ -4,7 +4,7 @@ import { AppText, Card, Icon, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
 import { FREE_PLAYER_LIMIT } from '@/subscription';
 
-import { formatFreePlayerCount } from '../free-limit-text';
+import { formatFreePlayerCount } from '../../free-limit-text';
 
 type Props = { playerCount: number };
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, Card, Chip } from '@/components/ui';
 
-import type { AmbiguousRowMode } from '../roster/types';
+import type { AmbiguousRowMode } from '../../roster/types';
 
 const OPTIONS: readonly { mode: AmbiguousRowMode; label: string }[] = [
   { mode: 'join', label: 'First and last name' },

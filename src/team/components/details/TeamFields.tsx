@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { TextField } from '@/components/ui';
 
-import type { TeamDetails } from '../input-rules';
-import type { Form } from '../use-form';
 import { SportPicker } from './SportPicker';
+import type { Form } from '../../hooks/use-form';
+import type { TeamDetails } from '../../input-rules';
 
 type Props = { form: Form<TeamDetails, TeamDetails>; hasNameField?: boolean };
 

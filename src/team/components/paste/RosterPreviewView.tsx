@@ -11,13 +11,13 @@ import {
 } from '@/components/ui';
 import { formatCount } from '@/lib';
 
-import type { RosterPlayer } from '../roster/types';
-import type { Team } from '../team';
-import { useRosterPreview } from '../use-roster-preview';
 import { AmbiguousRowQuestion } from './AmbiguousRowQuestion';
 import { RosterErrorList } from './RosterErrorList';
 import { RosterPreviewFooter } from './RosterPreviewFooter';
 import { RosterPreviewRow } from './RosterPreviewRow';
+import { useRosterPreview } from '../../hooks/use-roster-preview';
+import type { RosterPlayer } from '../../roster/types';
+import type { Team } from '../../team';
 
 type Props = {
   team: Team;

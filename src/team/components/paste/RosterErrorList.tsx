@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, ListCard, Pill, SectionHeader, TextButton } from '@/components/ui';
 
-import type { RosterError } from '../roster/types';
+import type { RosterError } from '../../roster/types';
 
 const INITIAL_ERROR_COUNT = 2;
 const ERROR_PAGE_SIZE = 20;

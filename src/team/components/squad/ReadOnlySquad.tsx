@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { EmptyState, Notice, SectionHeader } from '@/components/ui';
 
-import { getActivePlayers, type Team } from '../team';
 import { PlayerList } from './PlayerList';
+import { getActivePlayers, type Team } from '../../team';
 
 type Props = { team: Team };
 

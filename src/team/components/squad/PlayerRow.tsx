@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ListRow, Pill, Shirt } from '@/components/ui';
 
-import { findDuplicate, formatDuplicate } from '../duplicates';
-import { formatPlayerLabel } from '../player-label';
-import type { Player } from '../team';
+import { findDuplicate, formatDuplicate } from '../../duplicates';
+import { formatPlayerLabel } from '../../player-label';
+import type { Player } from '../../team';
 
 type Props = { player: Player; squad: readonly Player[]; onPress?: () => void };
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText, Icon, Scoreboard } from '@/components/ui';
 import { formatList } from '@/lib';
 
-import type { TeamDetails } from '../input-rules';
-import { getSport } from '../sports';
+import type { TeamDetails } from '../../input-rules';
+import { getSport } from '../../sports';
 
 function formatPresets(sportLabel: string): string {
   if (sportLabel === '') return 'Pick a sport for ready-made game formats';
