@@ -14,7 +14,7 @@ import {
 import { formatDuration } from '@/lib';
 
 import { applyChangeWithoutUndo } from './lineup-change';
-import { formatExitTitle } from './player-text';
+import { formatExitTitle } from './text/player-text';
 import type { GameController } from './use-game-controller';
 
 export function openRotationSheet(controller: GameController, { rotation }: NextRotation): void {

@@ -7,8 +7,8 @@ import {
   undoLastAction,
 } from '@/game-state';
 
-import { formatGameChange } from './change-text';
 import { type GameTransition, setActiveGame } from './game-store';
+import { formatGameChange } from './text/change-text';
 import { readLiveGame } from './use-live-game';
 
 type AppliedChange = { before: Game; after: Game; nowMs: number };

@@ -11,7 +11,7 @@ import { BenchBoard } from './bench/BenchBoard';
 import { BenchControls } from './bench/BenchControls';
 import { BenchHeader } from './bench/BenchHeader';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { OpenSheet } from './sheets/OpenSheet';
+import { OpenSheet } from './OpenSheet';
 
 function BenchDisplay(liveGame: LiveGame): ReactElement {
   const insets = useSafeAreaInsets();

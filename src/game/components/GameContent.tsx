@@ -10,9 +10,9 @@ import { getDisplayedRotation } from '../displayed-rotation';
 import { getIdleStatus } from '../idle-status';
 import type { GameController } from '../use-game-controller';
 import { GameNotices } from './GameNotices';
-import { NextRotationCard } from './NextRotationCard';
-import { PlayerGrid } from './PlayerGrid';
+import { PlayerGrid } from './player/PlayerGrid';
 import { PlayingShortBanner } from './PlayingShortBanner';
+import { NextRotationCard } from './rotation/NextRotationCard';
 import { StatusCard } from './StatusCard';
 
 type Props = { controller: GameController };

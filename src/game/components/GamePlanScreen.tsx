@@ -4,7 +4,7 @@ import { PlanView } from '@/components/plan';
 import { formatClock, type Game } from '@/game-state';
 
 import { applyLineupChange } from '../lineup-change';
-import { formatGameStatus } from '../status-text';
+import { formatGameStatus } from '../text/status-text';
 import { useLiveGame } from '../use-live-game';
 
 function formatSubtitle(game: Game, nowMs: number): string {

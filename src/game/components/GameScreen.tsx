@@ -11,8 +11,8 @@ import { type LiveGame, useLiveGame } from '../use-live-game';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { GameContent } from './GameContent';
 import { GameFooter } from './GameFooter';
-import { GameHeader } from './GameHeader';
-import { OpenSheet } from './sheets/OpenSheet';
+import { GameHeader } from './header/GameHeader';
+import { OpenSheet } from './OpenSheet';
 
 function GameView(liveGame: LiveGame): ReactElement {
   const controller = useGameController(liveGame);

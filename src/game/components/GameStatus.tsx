@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText, Icon } from '@/components/ui';
 import { isFastForwarding, isRehearsal } from '@/game-state';
 
-import { formatGameStatus } from '../status-text';
+import { formatGameStatus } from '../text/status-text';
 import type { LiveGame } from '../use-live-game';
 
 /** The period and clock state on a scoreboard. It is gold while the clock is not in real time. */

@@ -5,7 +5,7 @@ import { AppText, Button, Numeral } from '@/components/ui';
 import { formatClock } from '@/game-state';
 import { useAppNavigation } from '@/navigation';
 
-import { formatNextStep } from '../status-text';
+import { formatNextStep } from '../text/status-text';
 import { useLiveGame } from '../use-live-game';
 import { GameStatus } from './GameStatus';
 

@@ -7,7 +7,7 @@ import type { GamePlayer, LineupPlayer, PlayerGameStat } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
-import { formatPlayerPosition, getShirtVariant } from '../player-text';
+import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
 
 type Marker = { icon: IconName; color: ColorToken };
 

@@ -12,14 +12,14 @@ import Animated, {
 
 import { useThemeColors } from '@/theme';
 
-const HALO_WIDTH = 6;
+const OUTLINE_WIDTH = 6;
 const CARD_RADIUS = 22;
 const MAX_OPACITY = 0.45;
 const MIN_OPACITY = 0.05;
 const FADE_DURATION_MS = 700;
 
-/** A gold glow around its parent card. With reduced motion it does not pulse. */
-export function PulsingHalo(): ReactElement {
+/** A gold outline around its parent card. With reduced motion it does not pulse. */
+export function PulsingOutline(): ReactElement {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
@@ -33,9 +33,15 @@ export function PulsingHalo(): ReactElement {
   }, [isFocused, isMotionReduced, opacity]);
 
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[styles.halo, { backgroundColor: colors.accent }, animatedStyle]} />;
+  return (
+    <Animated.View style={[styles.outline, { backgroundColor: colors.accent }, animatedStyle]} />
+  );
 }
 
 const styles = StyleSheet.create({
-  halo: { position: 'absolute', inset: -HALO_WIDTH, borderRadius: CARD_RADIUS + HALO_WIDTH },
+  outline: {
+    position: 'absolute',
+    inset: -OUTLINE_WIDTH,
+    borderRadius: CARD_RADIUS + OUTLINE_WIDTH,
+  },
 });

@@ -3,7 +3,7 @@ import { type DimensionValue, View } from 'react-native';
 
 import { getBreakTimesSec, getElapsedSec, getGameLengthSec, type Rotation } from '@/game-state';
 
-import type { LiveGame } from '../use-live-game';
+import type { LiveGame } from '../../use-live-game';
 
 /** More markers would overlap and hide the bar. */
 const MAX_MARKER_COUNT = 24;

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { CancelGameSheet } from './CancelGameSheet';
-import { CatchUpSheet } from './CatchUpSheet';
-import { ConfirmClockSheet } from './ConfirmClockSheet';
-import { EndGameSheet } from './EndGameSheet';
-import { EndPeriodSheet } from './EndPeriodSheet';
-import { GameMenuSheet } from './GameMenuSheet';
-import { HalfTimeKeeperSheet } from './HalfTimeKeeperSheet';
-import { NewKeeperSheet } from './NewKeeperSheet';
-import { PlayerSheet } from './PlayerSheet';
-import { ReplacementSheet } from './ReplacementSheet';
-import { RotationSheet } from './RotationSheet';
-import { SetClockSheet } from './SetClockSheet';
-import { SubstituteSheet } from './SubstituteSheet';
-import type { GameSheet } from '../../game-sheet';
-import type { GameController } from '../../use-game-controller';
+import type { GameSheet } from '../game-sheet';
+import type { GameController } from '../use-game-controller';
+import { HalfTimeKeeperSheet } from './keeper/HalfTimeKeeperSheet';
+import { NewKeeperSheet } from './keeper/NewKeeperSheet';
+import { CancelGameSheet } from './menu/CancelGameSheet';
+import { ConfirmClockSheet } from './menu/ConfirmClockSheet';
+import { EndGameSheet } from './menu/EndGameSheet';
+import { EndPeriodSheet } from './menu/EndPeriodSheet';
+import { GameMenuSheet } from './menu/GameMenuSheet';
+import { SetClockSheet } from './menu/SetClockSheet';
+import { PlayerSheet } from './player/PlayerSheet';
+import { SubstituteSheet } from './player/SubstituteSheet';
+import { CatchUpSheet } from './rotation/CatchUpSheet';
+import { ReplacementSheet } from './rotation/ReplacementSheet';
+import { RotationSheet } from './rotation/RotationSheet';
 
 type Props = { controller: GameController; sheet: GameSheet };
 

@@ -4,7 +4,7 @@ import { type PlayerOption, PlayerPicker } from '@/components/ui';
 import { getKeeperCandidates } from '@/game-state';
 import { formatDuration } from '@/lib';
 
-import { getShirtVariant } from '../../player-text';
+import { getShirtVariant } from '../../text/player-text';
 import type { LiveGame } from '../../use-live-game';
 
 type Props = LiveGame & { selectedId?: string; onSelect: (playerId: string) => void };

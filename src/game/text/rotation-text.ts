@@ -1,5 +1,4 @@
-import { formatPair } from '@/components/plan';
-import { disambiguateNames } from '@/components/player-names';
+import { formatPair, disambiguateNames } from '@/components/player-names';
 import {
   formatGameTime,
   type Game,

@@ -5,7 +5,7 @@ import { getPlayer, type OutReason } from '@/game-state';
 
 import { KeeperPicker } from './KeeperPicker';
 import { changeKeeper, removePlayer } from '../../game-commands';
-import { formatExitTitle } from '../../player-text';
+import { formatExitTitle } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; keeperId: string; outReason?: OutReason };

@@ -5,7 +5,7 @@ import { getPlayerStats, isPlayOver } from '@/game-state';
 
 import { PlayerActions } from './PlayerActions';
 import { PlayerFigures } from './PlayerFigures';
-import { formatPlayerPosition, getShirtVariant } from '../../player-text';
+import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; playerId: string };

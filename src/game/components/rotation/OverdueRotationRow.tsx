@@ -6,7 +6,7 @@ import { disambiguateNames } from '@/components/player-names';
 import { AppText, Button, Numeral } from '@/components/ui';
 import { formatGameTime, type Game, getRotationPairs, type Rotation } from '@/game-state';
 
-import { formatPairs } from '../../rotation-text';
+import { formatPairs } from '../../text/rotation-text';
 
 type Props = {
   game: Game;

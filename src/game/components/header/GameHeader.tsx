@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { IconButton, ScreenHeader } from '@/components/ui';
 
-import type { GameController } from '../use-game-controller';
 import { GameClock } from './GameClock';
 import { GameProgress } from './GameProgress';
-import { GameStatus } from './GameStatus';
+import type { GameController } from '../../use-game-controller';
+import { GameStatus } from '../GameStatus';
 
 type Props = { controller: GameController };
 

@@ -15,9 +15,9 @@ import {
 } from '@/game-state';
 import { clamp, formatDuration } from '@/lib';
 
-import { useLayoutMetrics } from '../layout-metrics';
-import type { GameController } from '../use-game-controller';
 import { PlayerTile } from './PlayerTile';
+import { useLayoutMetrics } from '../../layout-metrics';
+import type { GameController } from '../../use-game-controller';
 
 /** Reanimated skips it when the system asks for reduced motion. */
 const MOVE_TRANSITION = LinearTransition.duration(320);

@@ -7,7 +7,7 @@ import { AppText, Icon, Numeral } from '@/components/ui';
 import { getGameLengthSec, isPlayOver, type LineupPlayer, type PlayerGameStat } from '@/game-state';
 import { formatDuration } from '@/lib';
 
-import { formatNextChange } from '../../player-text';
+import { formatNextChange } from '../../text/player-text';
 import type { LiveGame } from '../../use-live-game';
 
 const STINT_LABEL_BY_POSITION: Record<LineupPlayer['position'], string> = {

@@ -15,9 +15,9 @@ import { formatDuration } from '@/lib';
 import { useHapticFeedback } from '@/preferences';
 import type { ColorToken } from '@/theme';
 
-import { updateGame } from '../game-store';
-import { useLayoutMetrics } from '../layout-metrics';
-import type { LiveGame } from '../use-live-game';
+import { updateGame } from '../../game-store';
+import { useLayoutMetrics } from '../../layout-metrics';
+import type { LiveGame } from '../../use-live-game';
 
 const REGULAR_CLOCK_SIZE = 100;
 const COMPACT_CLOCK_SIZE = 74;

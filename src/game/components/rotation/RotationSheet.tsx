@@ -5,10 +5,10 @@ import { type Side, SIDES } from '@/components/plan';
 import { AppText, Button, Icon, Sheet, Shirt } from '@/components/ui';
 import { type GamePlayer, getNextRotation, getRotationPairs } from '@/game-state';
 
+import { RotationSide } from './RotationSide';
 import { skipNextRotation } from '../../game-commands';
 import { getReplacementCandidates } from '../../replacement-candidates';
 import type { GameController } from '../../use-game-controller';
-import { RotationSide } from '../RotationSide';
 
 type PlayerButtonProps = {
   player: GamePlayer;

@@ -7,8 +7,8 @@ import { AppText, Icon, Numeral } from '@/components/ui';
 import type { RotationPair } from '@/game-state';
 import { clamp } from '@/lib';
 
-import { useLayoutMetrics } from '../layout-metrics';
 import { RotationSide } from './RotationSide';
+import { useLayoutMetrics } from '../../layout-metrics';
 
 const MIN_NAME_SIZE = 15;
 const MAX_NAME_SIZE = 19;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Sheet } from '@/components/ui';
 import { getNextRotation, getPlayer, replaceRotationPlayer } from '@/game-state';
 
-import { CandidatePicker } from './CandidatePicker';
 import { getReplacementCandidates } from '../../replacement-candidates';
-import { formatRotationPosition } from '../../rotation-text';
+import { formatRotationPosition } from '../../text/rotation-text';
 import type { GameController } from '../../use-game-controller';
+import { CandidatePicker } from '../player/CandidatePicker';
 
 type Props = { controller: GameController; playerId: string };
 

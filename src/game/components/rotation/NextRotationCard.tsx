@@ -5,17 +5,17 @@ import { AppText, Button, Icon, type IconName, Numeral } from '@/components/ui';
 import { getRotationPairs, isCatchUpNeeded, type RotationPhase } from '@/game-state';
 import type { ColorToken } from '@/theme';
 
-import type { DisplayedRotation } from '../displayed-rotation';
-import { openRotationSheet, recordRotationOnTime, skipNextRotation } from '../game-commands';
+import { PulsingOutline } from './PulsingOutline';
+import { RotationPairs } from './RotationPairs';
+import type { DisplayedRotation } from '../../displayed-rotation';
+import { openRotationSheet, recordRotationOnTime, skipNextRotation } from '../../game-commands';
 import {
   formatCountdown,
   formatPairs,
   formatRotationPosition,
   formatRotationTitle,
-} from '../rotation-text';
-import type { GameController } from '../use-game-controller';
-import { PulsingHalo } from './PulsingHalo';
-import { RotationPairs } from './RotationPairs';
+} from '../../text/rotation-text';
+import type { GameController } from '../../use-game-controller';
 
 type PhaseStyle = {
   cardClass: string;
@@ -50,7 +50,7 @@ export function NextRotationCard({ controller, displayed }: Props): ReactElement
 
   return (
     <View>
-      {isPulsing && <PulsingHalo />}
+      {isPulsing && <PulsingOutline />}
       <View testID={`rotation-card-${phase}`} className={`rounded-card border ${cardClass}`}>
         <Pressable
           role="button"
