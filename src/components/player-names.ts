@@ -9,10 +9,16 @@ export function disambiguateNames<Player extends NamedPlayer>(
   players: readonly Player[],
 ): Player[] {
   return players.map((player) => {
-    const isDuplicate = players.some((other) => other !== player && other.name === player.name);
+    const isDuplicate = players.some(
+      (other) => other !== player && other.name.toLowerCase() === player.name.toLowerCase(),
+    );
     if (!isDuplicate || player.number === undefined) return player;
     return { ...player, name: `${player.name} #${player.number}` };
   });
+}
+
+export function formatPair({ off, on }: Record<'off' | 'on', NamedPlayer>): string {
+  return `${on.name} on for ${off.name}`;
 }
 
 function estimateWidthEm(text: string): number {

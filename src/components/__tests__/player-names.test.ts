@@ -13,6 +13,15 @@ test('appends the shirt number to duplicate names only', () => {
   expect(names).toEqual(['Sam #0', 'Sam #7', 'Sam', 'Ava']);
 });
 
+test('treats names that differ only in case as duplicates', () => {
+  const players = [
+    { name: 'ava', number: 2 },
+    { name: 'Ava', number: 4 },
+  ];
+
+  expect(disambiguateNames(players).map(({ name }) => name)).toEqual(['ava #2', 'Ava #4']);
+});
+
 test('estimates a CJK character at one em', () => {
   expect(estimateMaxNameWidth([{ name: 'Isla' }, { name: '佐藤芽衣' }], 10)).toBe(40);
 });

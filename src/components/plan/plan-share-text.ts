@@ -3,7 +3,8 @@ import { getRotationPairs, type Game } from '@/game-state';
 import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
 import { describePlan } from './plan-description';
-import { formatDueTime, formatPair } from './rotation-text';
+import { formatDueTime } from './rotation-text';
+import { formatPair } from '../player-names';
 import { createTimeline, type TimelineItem } from './timeline';
 
 function formatHeading(game: Game, nowMs: number): string[] {

@@ -1,8 +1,4 @@
-import { formatGameTime, getBreakLabelAt, type Game, type RotationPair } from '@/game-state';
-
-export function formatPair({ off, on }: RotationPair): string {
-  return `${on.name} on for ${off.name}`;
-}
+import { formatGameTime, getBreakLabelAt, type Game } from '@/game-state';
 
 /** Returns the name of the break at dueSec, or else the time in the clock's direction. */
 export function formatDueTime(game: Game, dueSec: number): string {

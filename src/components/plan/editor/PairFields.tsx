@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { GamePlayer, RotationPair } from '@/game-state';
 
 import { AppText, Button, Icon, IconButton } from '../../ui';
-import { formatPair } from '../rotation-text';
+import { formatPair } from '../../player-names';
 import { SideLabel, SIDES, STYLE_BY_SIDE, type Side } from '../SideLabel';
 import { findUnusedPair, type Candidates, type PairSlot } from './rotation-draft';
 
