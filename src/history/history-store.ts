@@ -5,6 +5,7 @@ import type { GameSummary } from '@/game-state';
 
 import type { SavedGameIds } from './saved-game-key';
 import {
+  purgeDeletedTeams,
   readTeamGames,
   removeGame,
   removeTeamGames,
@@ -67,6 +68,7 @@ function replaceCachedGame({ id, teamId }: SavedGameIds, replacement?: GameSumma
 /** Resolves to whether the game is stored. Saving a game twice keeps one copy. */
 export async function saveGame(game: GameSummary): Promise<boolean> {
   const isStored = await writeGame(game);
+  void purgeDeletedTeams();
   if (isStored) replaceCachedGame(game, game);
   return isStored;
 }
@@ -78,12 +80,8 @@ export function deleteSavedGame(game: SavedGameIds): void {
 }
 
 export async function deleteTeamHistory(teamId: string): Promise<void> {
-  try {
-    await removeTeamGames(teamId);
-    setCachedHistory(teamId, undefined);
-  } catch {
-    setCachedHistory(teamId, { status: 'failed' });
-  }
+  await removeTeamGames(teamId);
+  setCachedHistory(teamId, undefined);
 }
 
 export function findLoadedGame({ id, teamId }: SavedGameIds): GameSummary | undefined {

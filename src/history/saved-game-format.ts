@@ -1,68 +1,39 @@
 import { z } from 'zod';
 
-import { gameSummarySchema, type GameSummary, type PlayerSummary, type Stint } from '@/game-state';
+import { gameSummarySchema, type GameSummary, type PlayerSummary } from '@/game-state';
 import { sum } from '@/lib';
 
-/** Run-length encoding of stints: seconds off, seconds on, seconds off, and so on from kick-off. */
-const runLengthsSchema = z.array(z.number());
+import { decodeStints, encodeStints, getBoundariesSec } from './stint-encoding';
 
 const playerTagSchema = z.enum(['keeper', 'late', 'injured', 'left']);
 
-/** [id, name, number, targetSec, outfield run lengths, goal run lengths, tags] */
-const packedPlayerSchema = z.tuple([
-  z.string(),
-  z.string(),
-  z.number().nullable(),
-  z.number(),
-  runLengthsSchema,
-  runLengthsSchema,
-  z.array(playerTagSchema),
-]);
+/** [id, name, number, targetSec, encodedStints, ...tags] */
+const packedPlayerSchema = z.tuple(
+  [z.string(), z.string(), z.number().nullable(), z.number(), z.string()],
+  playerTagSchema,
+);
+
+const packedGameSchema = gameSummarySchema.extend({
+  boundariesSec: z.array(z.number()),
+  players: z.array(packedPlayerSchema),
+});
 
 type PackedPlayer = z.infer<typeof packedPlayerSchema>;
+type PackedGame = z.infer<typeof packedGameSchema>;
 
-function packStints(stints: readonly Stint[]): number[] {
-  return stints.flatMap(({ startSec, endSec }, index) => {
-    const previousEndSec = stints[index - 1]?.endSec ?? 0;
-    return [startSec - previousEndSec, endSec - startSec];
-  });
-}
-
-function unpackStints(runLengthsSec: readonly number[], inGoal: boolean): Stint[] {
-  const stints: Stint[] = [];
-  let startSec = 0;
-  let isOnField = false;
-  for (const lengthSec of runLengthsSec) {
-    if (isOnField) stints.push({ startSec, endSec: startSec + lengthSec, inGoal });
-    startSec += lengthSec;
-    isOnField = !isOnField;
-  }
-  return stints;
-}
-
-function packPlayer(player: PlayerSummary): PackedPlayer {
+function packPlayer(player: PlayerSummary, boundariesSec: readonly number[]): PackedPlayer {
   const tags: z.infer<typeof playerTagSchema>[] = [];
   if (player.isKeeper) tags.push('keeper');
   if (player.arrivedLate) tags.push('late');
   if (player.outReason) tags.push(player.outReason);
 
-  return [
-    player.id,
-    player.name,
-    player.number ?? null,
-    player.targetSec,
-    packStints(player.stints.filter((stint) => !stint.inGoal)),
-    packStints(player.stints.filter((stint) => stint.inGoal)),
-    tags,
-  ];
+  const encodedStints = encodeStints(player.stints, boundariesSec);
+  return [player.id, player.name, player.number ?? null, player.targetSec, encodedStints, ...tags];
 }
 
-function unpackPlayer(packedPlayer: PackedPlayer): PlayerSummary {
-  const [id, name, number, targetSec, outfieldRunLengths, goalRunLengths, tags] = packedPlayer;
-  const stints = unpackStints(outfieldRunLengths, false)
-    .concat(unpackStints(goalRunLengths, true))
-    .sort((a, b) => a.startSec - b.startSec);
-
+function unpackPlayer(packedPlayer: PackedPlayer, boundariesSec: readonly number[]): PlayerSummary {
+  const [id, name, number, targetSec, encodedStints, ...tags] = packedPlayer;
+  const stints = decodeStints(encodedStints, boundariesSec);
   return {
     id,
     name,
@@ -76,11 +47,16 @@ function unpackPlayer(packedPlayer: PackedPlayer): PlayerSummary {
   };
 }
 
-/** Parses the result of packGame. Players are packed because Android limits storage to 6 MB. */
-export const savedGameSchema = gameSummarySchema.extend({
-  players: z.array(packedPlayerSchema.transform(unpackPlayer)),
-});
-
-export function packGame(game: GameSummary): z.input<typeof savedGameSchema> {
-  return { ...game, players: game.players.map(packPlayer) };
+/** A game is packed because Android limits the app's storage to 6 MB. */
+export function packGame(game: GameSummary): PackedGame {
+  const boundariesSec = getBoundariesSec(game.players.flatMap((player) => player.stints));
+  const players = game.players.map((player) => packPlayer(player, boundariesSec));
+  return { ...game, boundariesSec, players };
 }
+
+function unpackGame({ boundariesSec, players, ...game }: PackedGame): GameSummary {
+  return { ...game, players: players.map((player) => unpackPlayer(player, boundariesSec)) };
+}
+
+/** Parses the result of packGame. */
+export const savedGameSchema = packedGameSchema.transform(unpackGame);
