@@ -1,7 +1,7 @@
+import { getScheduledEndTimesSec } from './clock/periods';
 import type { GameConfig } from './config';
-import { getStartingStatus } from './lineup';
-import { getScheduledEndTimesSec } from './periods';
-import { recalculatePlan } from './recalculation';
+import { getStartingStatus } from './lineup/lineup';
+import { recalculatePlan } from './plan/recalculation';
 import type { Game, GamePlayer } from './schema';
 
 export type GameInput = {

@@ -1,7 +1,7 @@
-import { getMissingPlayerCount, getStatuses, isOnField } from './lineup';
-import { getPlannedRotations } from './rotations';
+import { getMissingPlayerCount, getStatuses, isOnField } from './lineup/lineup';
+import { getTeamTargetSec } from './plan/targets';
+import { getPlannedRotations } from './rotations/rotations';
 import type { Game, GamePlayer, PlayerStatus } from './schema';
-import { getTeamTargetSec } from './targets';
 
 export type GameChange = {
   onPlayers: GamePlayer[];

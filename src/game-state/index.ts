@@ -24,7 +24,7 @@ export {
   CLOCK_STEP_SEC,
   getSubsMovedByClock,
   setClock,
-} from './clock-adjustment';
+} from './clock/clock-adjustment';
 export {
   endGame,
   endPeriod,
@@ -34,16 +34,16 @@ export {
   startClock,
   startFastForward,
   stopFastForward,
-} from './clock-transitions';
+} from './clock/clock-transitions';
 
 //  transitions
-export { keepKeeper, swapKeeper } from './keeper';
+export { keepKeeper, swapKeeper } from './lineup/keeper';
 export {
   markPlayerAvailable,
   markPlayerOut,
   type PlayerExit,
   substitutePlayer,
-} from './player-transitions';
+} from './lineup/player-transitions';
 export {
   backdateRotation,
   canBackdateRotation,
@@ -52,14 +52,14 @@ export {
   completeRotationOnTime,
   setAutoComplete,
   skipRotation,
-} from './rotation-transitions';
-export { getUndoDescription, undoLastAction } from './undo';
+} from './rotations/rotation-transitions';
+export { getUndoDescription, undoLastAction } from './undo/undo';
 
 // Plan editing, before and during the game
-export { formatEditError } from './edit-error-text';
-export { editRotation, replaceRotationPlayer, resetPlan } from './plan-edit';
-export { getLineupBeforeRotation } from './projection';
-export { hasManualRotations } from './recalculation';
+export { formatEditError } from './plan/edit-error-text';
+export { editRotation, replaceRotationPlayer, resetPlan } from './plan/plan-edit';
+export { getLineupBeforeRotation } from './plan/projection';
+export { hasManualRotations } from './plan/recalculation';
 
 // Clock selectors
 export {
@@ -69,7 +69,7 @@ export {
   getEpochMs,
   isFastForwarding,
   isRehearsal,
-} from './clock';
+} from './clock/clock';
 export {
   type ClockReading,
   formatClock,
@@ -80,7 +80,7 @@ export {
   getPeriodEndLabel,
   getPeriodLabel,
   parseClockReading,
-} from './clock-display';
+} from './clock/clock-display';
 export {
   getBreakTimesSec,
   getGameLengthSec,
@@ -89,22 +89,22 @@ export {
   getPeriodStartSec,
   isPeriodInProgress,
   isPlayOver,
-} from './periods';
+} from './clock/periods';
 
 //  and plan selectors
 export { type GameChange, getGameChange } from './game-change';
-export { getKeeperCandidates, isKeeperChoiceDue } from './keeper';
+export { getKeeperCandidates, isKeeperChoiceDue } from './lineup/keeper';
 export {
   getKeeperId,
   getLineup,
   getMissingPlayerCount,
   getPlayer,
   type LineupPlayer,
-} from './lineup';
-export { getPlanBalance, getPlanOutline, type PlanBalance } from './plan-balance';
-export { getPendingKeeperSwap } from './planned-keeper';
-export type { Stint } from './played-time';
-export { getPlayerStats, type PlayerGameStat } from './player-stats';
+} from './lineup/lineup';
+export { getPlanBalance, getPlanOutline, type PlanBalance } from './plan/plan-balance';
+export { getPendingKeeperSwap } from './lineup/planned-keeper';
+export type { Stint } from './lineup/played-time';
+export { getPlayerStats, type PlayerGameStat } from './lineup/player-stats';
 export {
   getNextRotation,
   getOverdueRotations,
@@ -116,8 +116,8 @@ export {
   type NextRotation,
   type RotationPair,
   type RotationPhase,
-} from './rotations';
-export { getTeamTargetSec } from './targets';
+} from './rotations/rotations';
+export { getTeamTargetSec } from './plan/targets';
 
 // Summary
 export { type GameSummary, gameSummarySchema, getGameSummary, type PlayerSummary } from './summary';

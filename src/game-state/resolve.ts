@@ -1,11 +1,18 @@
-import { closePeriod, getCurrentSec, getEpochMs, getStopSec, stopClock, syncClock } from './clock';
-import { applyCompletion } from './completion';
-import { getPeriodEndSec } from './periods';
-import { getPendingKeeperSwap, settleKeeperChoice } from './planned-keeper';
-import { getOnTimeSec } from './rotation-records';
-import { getPlannedRotations } from './rotations';
+import {
+  closePeriod,
+  getCurrentSec,
+  getEpochMs,
+  getStopSec,
+  stopClock,
+  syncClock,
+} from './clock/clock';
+import { getPeriodEndSec } from './clock/periods';
+import { getPendingKeeperSwap, settleKeeperChoice } from './lineup/planned-keeper';
+import { applyCompletion } from './rotations/completion';
+import { getOnTimeSec } from './rotations/rotation-records';
+import { getPlannedRotations } from './rotations/rotations';
 import type { Game, Rotation } from './schema';
-import { pushUndoEntry } from './undo-stack';
+import { pushUndoEntry } from './undo/undo-stack';
 
 /** A nowMs up to this far before runningSince is a stale reading, not a changed system time. */
 const STALE_TIME_TOLERANCE_MS = 2000;

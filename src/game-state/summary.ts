@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { clamp, sum } from '@/lib';
 import { getSpreadSec } from '@/rotation';
 
-import { getCurrentSec } from './clock';
-import { getOutReason, isAvailable } from './lineup';
-import { isComparedPlayer } from './planned-keeper';
-import { getPlanningSec, getPlayerTimes, type PlayerTime } from './played-time';
-import { getIndividualTargetSec } from './player-stats';
+import { getCurrentSec } from './clock/clock';
+import { getOutReason, isAvailable } from './lineup/lineup';
+import { isComparedPlayer } from './lineup/planned-keeper';
+import { getPlanningSec, getPlayerTimes, type PlayerTime } from './lineup/played-time';
+import { getIndividualTargetSec } from './lineup/player-stats';
 import { type Game, gameSecSchema, outReasonSchema } from './schema';
 
 /** A final whistle this close to the scheduled length is an ordinary full time. */

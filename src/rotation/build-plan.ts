@@ -1,11 +1,11 @@
 import { assertPlanInput } from './assert-input';
-import { buildBasePlan } from './base-schedule';
-import { buildBreaksOnlyPlan } from './breaks-only-plan';
 import { createPlanContext } from './context';
-import { continueKickOffPlan } from './continuation';
 import { selectFixedRotations } from './fixed-rotations';
 import { getFieldCount } from './limits';
-import { searchPlan } from './search';
+import { buildBasePlan } from './modes/base-schedule';
+import { buildBreaksOnlyPlan } from './modes/breaks-only-plan';
+import { continueKickOffPlan } from './modes/continuation';
+import { searchPlan } from './search/search';
 import { isRankedPlanBetter, removeRanks, shouldApplyRanks } from './season-rank';
 import type { PlanInput, PlannedRotation } from './types';
 

@@ -1,5 +1,5 @@
-import { createBaseSchedule } from './base-schedule';
 import { createPlanContext } from './context';
+import { createBaseSchedule } from './modes/base-schedule';
 import type { FixedRotation, PlanInput } from './types';
 import { isDueSecInRange } from './validation';
 

@@ -12,8 +12,8 @@ import {
   setClock,
   undoLastAction,
 } from '..';
-import type { RotationEdit } from '../plan-edit';
 import { applyEdit, getPlannedDueSecs, getRotation, markInjured, tryEdit } from './test-utils';
+import type { RotationEdit } from '../plan/plan-edit';
 
 describe('editRotation', () => {
   const readyGame = createReadyGame();

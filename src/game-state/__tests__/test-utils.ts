@@ -9,7 +9,7 @@ import {
   markPlayerOut,
   swapKeeper,
 } from '..';
-import type { RotationEdit } from '../plan-edit';
+import type { RotationEdit } from '../plan/plan-edit';
 
 export function getStat(game: Game, playerId: string, nowMs = NOW_MS) {
   const stat = getPlayerStats(game, nowMs).find(({ player }) => player.id === playerId);

@@ -1,0 +1,39 @@
+import type { PlanContext } from '../context';
+import { MAX_EVEN_SPREAD_SEC, SHORT_STINT_SEC } from '../limits';
+import { getImbalanceSec, type Schedule } from '../simulation/schedule';
+
+/** Costs are in seconds of imbalance: a rotation must gain at least this much to be planned. */
+const ROTATION_COST_SEC = 15;
+const FEWEST_ROTATIONS_COST_SEC = 45;
+const SHORT_STINT_COST_SEC = 10;
+
+/** Getting under MAX_EVEN_SPREAD_SEC is worth this many rotations. */
+const UNEVEN_ROTATION_COUNT = 3;
+
+function countShortStints(context: PlanContext, schedule: Schedule): number {
+  const startSecs = new Map(context.players.map((player) => [player.id, player.positionSinceSec]));
+  let shortStintCount = 0;
+  for (const { startSec, pairs } of schedule.intervals) {
+    for (const { off, on } of pairs) {
+      if (startSec - (startSecs.get(off.id) ?? 0) < SHORT_STINT_SEC) shortStintCount++;
+      startSecs.set(on.id, startSec);
+    }
+  }
+  return shortStintCount;
+}
+
+export function getRotationCostSec({ mode }: PlanContext): number {
+  return mode.type === 'fewestRotations' ? FEWEST_ROTATIONS_COST_SEC : ROTATION_COST_SEC;
+}
+
+export function getCostSec(context: PlanContext, schedule: Schedule): number {
+  const imbalanceSec = getImbalanceSec(schedule);
+  const rotationCount = schedule.intervals.filter(({ pairs }) => pairs.length > 0).length;
+
+  // The quadratic term lets an imbalance that a coach would notice outweigh several rotations.
+  const imbalanceCostSec = imbalanceSec + imbalanceSec ** 2 / MAX_EVEN_SPREAD_SEC;
+  const penaltyCount = imbalanceSec > MAX_EVEN_SPREAD_SEC ? UNEVEN_ROTATION_COUNT : 0;
+  const rotationsCostSec = getRotationCostSec(context) * (rotationCount + penaltyCount);
+  const stintsCostSec = SHORT_STINT_COST_SEC * countShortStints(context, schedule);
+  return imbalanceCostSec + rotationsCostSec + stintsCostSec;
+}
