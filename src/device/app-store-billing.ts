@@ -37,13 +37,26 @@ async function getProducts(appStore: AppStoreModule): Promise<Product[]> {
 }
 
 /** Ignores the expiration date, which has already passed during a billing grace period. */
-async function getEntitlement(appStore: AppStoreModule): Promise<StoreEntitlement> {
+async function readCachedEntitlement(appStore: AppStoreModule): Promise<StoreEntitlement> {
   const transactions = await appStore.getCurrentEntitlements();
   void finishVerifiedTransactions(appStore);
 
   const proTransactions = transactions.filter(({ productId }) => isProProduct(productId));
   const transaction = proTransactions.find(({ isVerified }) => isVerified) ?? proTransactions[0];
   return transaction ? toEntitlement(transaction) : NO_ENTITLEMENT;
+}
+
+/**
+ * iOS reports a network without internet access as online, and there StoreKit's cache can lack a
+ * renewal. An empty cache therefore counts only if the App Store answers a product request.
+ */
+async function getEntitlement(appStore: AppStoreModule): Promise<StoreEntitlement> {
+  const entitlement = await readCachedEntitlement(appStore);
+  if (entitlement.pro) return entitlement;
+
+  const products = await getProducts(appStore);
+  if (products.length === 0) throw new Error('The App Store returned no products');
+  return entitlement;
 }
 
 async function purchaseProduct(
@@ -69,7 +82,7 @@ async function purchaseProduct(
 async function restorePurchases(appStore: AppStoreModule): Promise<StoreEntitlement | 'cancelled'> {
   const syncOutcome = await appStore.sync();
   // StoreKit's cache can hold the subscription even when the sync fails.
-  const entitlement = await getEntitlement(appStore);
+  const entitlement = await readCachedEntitlement(appStore);
   if (entitlement.pro || syncOutcome === 'success') return entitlement;
   if (syncOutcome === 'userCancelled') return 'cancelled';
   throw new Error(`AppStore.sync failed with outcome ${syncOutcome}`);

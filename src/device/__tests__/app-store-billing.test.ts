@@ -8,7 +8,7 @@ function createTransaction(overrides) {
 }
 
 function createBilling({
-  products = [],
+  products = [{ id: ANNUAL_ID, displayPrice: '$14.99', price: 14.99 }],
   entitlements = [],
   unfinished = [],
   purchaseResponse,
@@ -71,6 +71,27 @@ describe('getEntitlement', () => {
     const { billing } = createBilling({ entitlements });
 
     expect(await billing.getEntitlement()).toMatchObject({ pro: expectedPro });
+  });
+
+  test('rejects an empty cache when the product request fails', async () => {
+    const { billing, appStore } = createBilling();
+    appStore.getProducts.mockRejectedValue(new Error('network error'));
+
+    await expect(billing.getEntitlement()).rejects.toThrow('network error');
+  });
+
+  test('rejects an empty cache when the App Store returns no products', async () => {
+    const { billing } = createBilling({ products: [] });
+
+    await expect(billing.getEntitlement()).rejects.toThrow('returned no products');
+  });
+
+  test('reports a cached subscription without a product request', async () => {
+    const { billing, appStore } = createBilling({ entitlements: [createTransaction()] });
+
+    await billing.getEntitlement();
+
+    expect(appStore.getProducts).not.toHaveBeenCalled();
   });
 
   test('rejects when the only subscription is unverified', async () => {
