@@ -1,19 +1,13 @@
 // This module and roster/ use relative imports only, so that they load in plain Node.
-import { createErrorEntry } from './roster/errors';
-import { isUnmappedHeader, parseNextHeader, type TableHeader } from './roster/header';
-import { readHeaderlessRow } from './roster/headerless-row';
-import { isHeading } from './roster/headings';
 import { readLines, splitLines } from './roster/lines';
-import { parseHeaderlessRow } from './roster/parse-headerless-row';
-import { parseTableRow } from './roster/parse-table-row';
-import { findListTitle, removeTableTitle } from './roster/titles';
-import type {
-  AmbiguousRowMode,
-  Entry,
-  ParsedRoster,
-  RosterError,
-  RosterLine,
-} from './roster/types';
+import { parseLines } from './roster/parse-lines';
+import type { AmbiguousRowMode, ParsedRoster, RosterError } from './roster/types';
+
+type RosterOptions = {
+  ambiguousRowMode?: AmbiguousRowMode;
+  /** Sets nonRotating on the first player whom the text calls a keeper. */
+  markKeeper?: boolean;
+};
 
 const MAX_LINE_COUNT = 200;
 const MAX_TEXT_LENGTH = 20_000;
@@ -40,32 +34,22 @@ function findSizeError(text: string): RosterError | undefined {
  */
 export function parseRoster(
   text: string,
-  ambiguousRowMode: AmbiguousRowMode = 'report',
+  { ambiguousRowMode = 'report', markKeeper = false }: RosterOptions = {},
 ): ParsedRoster {
   const sizeError = findSizeError(text);
   if (sizeError) return { players: [], errors: [sizeError] };
 
-  const allLines = removeTableTitle(readLines(splitLines(text)));
-  const lines = allLines.filter((line) => !isHeading(line.text) && !isUnmappedHeader(line.text));
-  const listTitle = findListTitle(allLines);
-  const headerlessRows = lines.map((line) => readHeaderlessRow(line.text));
-
-  function parseLine(line: RosterLine, header: TableHeader | undefined): Entry[] {
-    if (line === listTitle) return [createErrorEntry('notPlayer', line.text)];
-    if (header && header.columnCount > 1) return [parseTableRow(line.text, header)];
-    return parseHeaderlessRow(readHeaderlessRow(line.text), headerlessRows, ambiguousRowMode);
-  }
+  const entries = parseLines(readLines(splitLines(text)), ambiguousRowMode);
+  const keeperEntry = entries.find((entry) => entry.type === 'player' && entry.isKeeper);
 
   const roster: ParsedRoster = { players: [], errors: [] };
-  let currentHeader: TableHeader | undefined;
-  for (const line of lines) {
-    const header = parseNextHeader(line.text, currentHeader);
-    currentHeader = header ?? currentHeader;
-    if (header) continue;
-
-    for (const entry of parseLine(line, currentHeader)) {
-      if (entry.type === 'player') roster.players.push(entry.player);
-      else roster.errors.push({ lineNumber: line.lineNumber, message: entry.message });
+  for (const entry of entries) {
+    if (entry.type === 'error') {
+      roster.errors.push({ lineNumber: entry.lineNumber, message: entry.message });
+    } else if (markKeeper && entry === keeperEntry) {
+      roster.players.push({ ...entry.player, nonRotating: true });
+    } else {
+      roster.players.push(entry.player);
     }
   }
   return roster;

@@ -18,9 +18,13 @@ test.each([
   ['a comma at each line end', 'Ava,\nNoah,'],
   ['bullets', '- Ava\n• Noah'],
   ['the tabbed bullets of a word processor', '•\tAva\n•\tNoah'],
+  ['the symbol bullets of Word', '\uF0B7\tAva\no\tNoah'],
+  ['checkboxes', '- [ ] Ava\n- [x] Noah'],
   ['emoji', '⚽️ Ava ✅\n👍🏽 Noah 🇳🇿'],
   ['list numbering', '1. Ava\n2) Noah'],
   ['list numbering that continues an earlier message', '5. Ava\n6. Noah'],
+  ['list numbering with an omitted full stop', '1. Ava\n2 Noah'],
+  ['list numbering on one line', '1. Ava 2. Noah'],
   ['keycap numbering', '1️⃣ Ava\n2️⃣ Noah'],
   ['lettering', 'a) Ava\nb) Noah'],
   ['chat formatting and mentions', '*Ava*\n@Noah'],
@@ -34,6 +38,7 @@ test.each([
   ['positions', 'Ava (GK)\nNoah - defender'],
   ['an introduction on its own line', 'Here’s the team for Saturday:\nAva\nNoah'],
   ['an introduction on the same line', 'Team for Saturday: Ava, Noah'],
+  ['a weekday as the introduction', 'Sunday: Ava, Noah'],
   ['section headings', 'Starters\nAva\n\nSubs:\nNoah'],
   ['section labels', 'Keeper: Ava\nSubs: Noah'],
 ])('reads a list with %s', (_, text) => {
@@ -62,6 +67,7 @@ test.each([
   '1. Ava 7',
   '1. #7 Ava',
   'Ava 7 GK',
+  'Ava (7, GK)',
   'Ava 7 +61 491 570 156',
 ])('reads the shirt number of %j', (text) => {
   expect(parseRoster(text)).toStrictEqual(AVA_WITH_NUMBER);
@@ -99,6 +105,12 @@ test.each([
   'Jack (tall)',
   'Alexandra Anderson',
   'Wing',
+  'Sunday',
+  'Friday Eze',
+  'You Chen',
+  'Are Hansen',
+  'Ava V Smith',
+  'Given',
   'Nguyễn Thị Hiền',
   '山田 太郎',
   'Иван',
@@ -106,6 +118,26 @@ test.each([
   'प्रिया',
 ])('keeps the name %j as written', (name) => {
   expect(parseRoster(name)).toStrictEqual({ players: [{ name }], errors: [] });
+});
+
+test('reads a shirt number that is attached to a Japanese name', () => {
+  expect(parseRoster('田中7').players).toEqual([{ name: '田中', number: 7 }]);
+});
+
+test('keeps "Jr." after a comma in the name', () => {
+  expect(parseRoster('Leo Díaz, Jr.').players).toEqual([{ name: 'Leo Díaz Jr.' }]);
+});
+
+test.each(['Wing', 'No'])('reads %j among several names as a name', (name) => {
+  expect(parseRoster(`Ava, ${name}, Noah`).players[1]).toEqual({ name });
+});
+
+test('reads typed pairs of full names as separate players', () => {
+  expect(parseRoster('Ava Smith, Noah Lee\nMia Chen, Leo Díaz').players).toHaveLength(4);
+});
+
+test('pairs three alternating names and numbers', () => {
+  expect(parseRoster('Ava, 4, Noah, 7, Mia, 9').players[2]).toEqual({ name: 'Mia', number: 9 });
 });
 
 test('composes decomposed accents', () => {

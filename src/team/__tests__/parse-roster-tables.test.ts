@@ -61,8 +61,12 @@ test('follows a second header with another column order', () => {
   });
 });
 
-test('keeps a player’s row above the header', () => {
-  expect(parseRoster('Ava,4\nName,Number\nLeo,10').players).toHaveLength(2);
+test('reads "Player" beside another label as a header', () => {
+  expect(parseRoster('Team,Player\nHawks,Ava')).toEqual({ players: [{ name: 'Ava' }], errors: [] });
+});
+
+test('reads a player who was typed below a table', () => {
+  expect(parseRoster('Number,Name\n4,Ava\nLeo 10').players[1]).toEqual({ name: 'Leo', number: 10 });
 });
 
 describe('rows with several name cells and no header', () => {
@@ -90,13 +94,13 @@ describe('rows with several name cells and no header', () => {
     ['split', ['Ava', 'Smith', 'Noah', 'Lee']],
     ['firstCell', ['Ava', 'Noah']],
   ])('ambiguousRowMode %s gives %j', (mode, expectedNames) => {
-    const { players } = parseRoster('Ava\tSmith\nNoah\tLee', mode);
+    const { players } = parseRoster('Ava\tSmith\nNoah\tLee', { ambiguousRowMode: mode });
 
     expect(players.map((player) => player.name)).toEqual(expectedNames);
   });
 
   test('ambiguousRowMode split pairs the numbers with the names in order', () => {
-    expect(parseRoster('Ava, 4, Noah, 7', 'split').players).toEqual([
+    expect(parseRoster('Ava, 4, Noah, 7', { ambiguousRowMode: 'split' }).players).toEqual([
       { name: 'Ava', number: 4 },
       { name: 'Noah', number: 7 },
     ]);

@@ -8,8 +8,8 @@ import { openTeamEditor } from './team-driver';
 const FIVE_NAMES = 'Ruby, Theo, Aria, Jack, Lily';
 
 /** The team has Ava and Noah, and room for four more free players. */
-async function previewText(text) {
-  await openTeamEditor({ playerCount: 2 });
+async function previewText(text, teamOptions = {}) {
+  await openTeamEditor({ playerCount: 2, ...teamOptions });
   await pressButton('Paste a list');
   await enterText('Players', text);
   await pressButton('Check the list');
@@ -38,6 +38,32 @@ test('unticks a player who is already in the squad', async () => {
   await previewText('Ava\nRuby');
 
   expect(screen.getByRole('checkbox', { name: 'Ava, Already in the squad' })).not.toBeChecked();
+});
+
+test('keeps a player unticked after the text is edited', async () => {
+  await previewText('Ruby\nTheo');
+  await pressControl('checkbox', 'Theo');
+  await pressButton('Edit list');
+  await enterText('Players', 'Aria\nRuby\nTheo');
+  await pressButton('Check the list');
+
+  expect(screen.getByRole('checkbox', { name: 'Theo' })).not.toBeChecked();
+});
+
+test('adds a listed keeper as non-rotating', async () => {
+  await previewText('Ruby (GK)');
+  await pressButton('Add 1 player');
+
+  expect(screen.getByRole('button', { name: 'Ruby, stays on' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['the squad has a keeper', { hasKeeper: true }],
+  ['the sport rotates every position', { sport: 'Netball' }],
+])('leaves a listed keeper rotating when %s', async (_, teamOptions) => {
+  await previewText('Ruby (GK)', teamOptions);
+
+  expect(screen.queryByText('Keeper, stays on')).toBeNull();
 });
 
 test('cannot add when nobody is ticked', async () => {

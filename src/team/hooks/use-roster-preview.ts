@@ -2,69 +2,77 @@ import { useMemo, useState } from 'react';
 
 import { findDuplicate, formatDuplicate } from '../duplicates';
 import { parseRoster } from '../parse-roster';
+import { isAmbiguousRowError } from '../roster/errors';
 import type { AmbiguousRowMode, RosterError, RosterPlayer } from '../roster/types';
+import { getSport } from '../sports';
 import { getActivePlayers, type Player, type Team } from '../team';
 
-export type PreviewRow = { player: RosterPlayer; note?: string; isSelected: boolean };
+export type PreviewRow = {
+  /** Identifies the player across edits of the text. */
+  key: string;
+  player: RosterPlayer;
+  note?: string;
+  isSelected: boolean;
+};
 
-type RosterPreview = {
+export type RosterPreview = {
   rows: PreviewRow[];
   errors: RosterError[];
   hasAmbiguousRows: boolean;
   ambiguousRowMode: AmbiguousRowMode;
-  selectAmbiguousRowMode: (mode: AmbiguousRowMode) => void;
-  toggleRow: (rowIndex: number) => void;
-  setAllSelected: (isSelected: boolean) => void;
+  setAmbiguousRowMode: (mode: AmbiguousRowMode) => void;
+  setRowsSelected: (rows: readonly PreviewRow[], isSelected: boolean) => void;
 };
 
 /** A player who is already in the squad starts unticked, so an updated list adds only new names. */
 function createRows(players: readonly RosterPlayer[], squad: readonly Player[]): PreviewRow[] {
   return players.map((player, index) => {
+    const earlierPlayers = players.slice(0, index);
+    const sameNameCount = earlierPlayers.filter(({ name }) => name === player.name).length;
+    const key = `${sameNameCount}:${player.name}`;
+
     const squadDuplicate = findDuplicate(player, squad);
     if (squadDuplicate?.field === 'name') {
-      return { player, note: 'Already in the squad', isSelected: false };
+      return { key, player, note: 'Already in the squad', isSelected: false };
     }
-    const duplicate = findDuplicate(player, players.slice(0, index)) ?? squadDuplicate;
-    return { player, note: duplicate && formatDuplicate(duplicate), isSelected: true };
+    const duplicate = findDuplicate(player, earlierPlayers) ?? squadDuplicate;
+    return { key, player, note: duplicate && formatDuplicate(duplicate), isSelected: true };
   });
 }
 
-function detectAmbiguousRows(text: string): boolean {
-  return parseRoster(text, 'firstCell').players.length > parseRoster(text).players.length;
+/** A netball "GK" rotates like any other position, and a squad needs only one keeper. */
+function needsKeeper(team: Team): boolean {
+  const hasKeeper = getActivePlayers(team).some((player) => player.nonRotating);
+  return getSport(team.sport).hasKeeper && !hasKeeper;
 }
 
+/** The user's choices are kept when text changes. */
 export function useRosterPreview(text: string, team: Team): RosterPreview {
   const [ambiguousRowMode, setAmbiguousRowMode] = useState<AmbiguousRowMode>('report');
-  const [roster, setRoster] = useState(() => parseRoster(text));
-  const [rows, setRows] = useState(() => createRows(roster.players, getActivePlayers(team)));
-  const hasAmbiguousRows = useMemo(() => detectAmbiguousRows(text), [text]);
+  const [selectionByKey, setSelectionByKey] = useState<Record<string, boolean>>({});
 
-  function selectAmbiguousRowMode(mode: AmbiguousRowMode): void {
-    const nextRoster = parseRoster(text, mode);
-    setAmbiguousRowMode(mode);
-    setRoster(nextRoster);
-    setRows(createRows(nextRoster.players, getActivePlayers(team)));
+  const { defaultRows, errors, hasAmbiguousRows } = useMemo(() => {
+    const markKeeper = needsKeeper(team);
+    const unresolvedRoster = parseRoster(text, { markKeeper });
+    const roster =
+      ambiguousRowMode === 'report'
+        ? unresolvedRoster
+        : parseRoster(text, { markKeeper, ambiguousRowMode });
+    return {
+      defaultRows: createRows(roster.players, getActivePlayers(team)),
+      errors: roster.errors,
+      hasAmbiguousRows: unresolvedRoster.errors.some(isAmbiguousRowError),
+    };
+  }, [text, team, ambiguousRowMode]);
+
+  function setRowsSelected(changedRows: readonly PreviewRow[], isSelected: boolean): void {
+    const changes = Object.fromEntries(changedRows.map(({ key }) => [key, isSelected]));
+    setSelectionByKey((selection) => ({ ...selection, ...changes }));
   }
 
-  function toggleRow(rowIndex: number): void {
-    setRows(
-      rows.map((row, index) =>
-        index === rowIndex ? { ...row, isSelected: !row.isSelected } : row,
-      ),
-    );
-  }
-
-  function setAllSelected(isSelected: boolean): void {
-    setRows(rows.map((row) => ({ ...row, isSelected })));
-  }
-
-  return {
-    rows,
-    errors: roster.errors,
-    hasAmbiguousRows,
-    ambiguousRowMode,
-    selectAmbiguousRowMode,
-    toggleRow,
-    setAllSelected,
-  };
+  const rows = defaultRows.map((row) => ({
+    ...row,
+    isSelected: selectionByKey[row.key] ?? row.isSelected,
+  }));
+  return { rows, errors, hasAmbiguousRows, ambiguousRowMode, setAmbiguousRowMode, setRowsSelected };
 }

@@ -1,6 +1,6 @@
 import { detectDelimiter, splitCells } from './cells';
 import { isNumberCell, removeDecorations } from './entry';
-import { LABEL_BY_COLUMN_TYPE, ROLE_TEXT, YES_OR_NO_TEXT } from './vocabulary';
+import { LABEL_BY_COLUMN_TYPE, NAME_OR_LABEL_TEXT, ROLE_TEXT, YES_OR_NO_TEXT } from './vocabulary';
 
 export type TableHeader = {
   delimiter: string;
@@ -18,6 +18,13 @@ function normalizeLabel(cell: string): string {
 function isLabel(cell: string): boolean {
   const label = normalizeLabel(cell);
   return Object.values(LABEL_BY_COLUMN_TYPE).some((pattern) => pattern.test(label));
+}
+
+/** "Given" may be a name, and the "Player" of "Ava, Player" a role. */
+function canBeValue(labels: readonly string[], index: number): boolean {
+  const label = labels[index] ?? '';
+  const isFirstLabel = index === labels.findIndex(Boolean);
+  return NAME_OR_LABEL_TEXT.test(label) || (!isFirstLabel && ROLE_TEXT.test(label));
 }
 
 /** Returns undefined unless text is a header row with a name column. */
@@ -41,12 +48,9 @@ export function parseHeader(text: string): TableHeader | undefined {
 
   // Beside a "Shirt" column, a "#" column counts the rows.
   const numberIndex = findColumn('shirtNumber') ?? findColumn('number');
-  // The "Player" of "Ava, Player" is a role.
-  const firstLabelIndex = labels.findIndex(Boolean);
-  const isRole = nameIndexes.every(
-    (index) => index > firstLabelIndex && ROLE_TEXT.test(labels[index] ?? ''),
-  );
-  if (isRole && numberIndex === undefined) return undefined;
+  const hasOtherLabel = numberIndex !== undefined || findColumn('other') !== undefined;
+  const isPlayerRow = !hasOtherLabel && nameIndexes.every((index) => canBeValue(labels, index));
+  if (isPlayerRow) return undefined;
 
   return { delimiter: detectDelimiter(text), columnCount: cells.length, nameIndexes, numberIndex };
 }

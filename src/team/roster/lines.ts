@@ -1,5 +1,6 @@
 import { removeInvisibleCharacters } from '../input-rules';
 import {
+  completeNumbering,
   convertNumberingToShirtNumber,
   isNumberingSequential,
   removeListMarker,
@@ -14,6 +15,11 @@ const CIRCLED_NUMBER = /[①-⑳]/g;
 
 /** WhatsApp adds "[9/1/27, 10:02] Jo: " when messages are copied, or "9/1/27, 10:02 - Jo: ". */
 const CHAT_PREFIX = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|[\d/.-]+,? \d+:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
+
+/** The gap before "2." in "1. Ava 2. Noah". */
+const INLINE_NUMBERING_GAP = /,? (?=\d+[.)] \D)/g;
+const COMMA_BEFORE_SUFFIX = /, (?=[JS]r\b)/g;
+const COMMA_IN_BRACKETS = /\(([^(),]*), ?([^(),]*)\)/g;
 
 const UNCLOSED_QUOTED_CELL = /(?:^|[\t,;])"(?:[^"]|"")*$/;
 const QUOTED_CELL_END = /^(?:[^"]|"")*"(?:[\t,;]|$)/;
@@ -39,6 +45,13 @@ function normalizeLine(text: string): string {
     .replace(CHAT_PREFIX, '');
 }
 
+/** Leaves commas only where they separate players or columns. */
+function normalizeCommas(text: string): string {
+  const separatedText = /^1[.)] /.test(text) ? text.replace(INLINE_NUMBERING_GAP, ', ') : text;
+  if (text.includes('"')) return separatedText;
+  return separatedText.replace(COMMA_BEFORE_SUFFIX, ' ').replace(COMMA_IN_BRACKETS, '($1) ($2)');
+}
+
 /** A spreadsheet quotes a cell that contains a line break, so one row can span several lines. */
 function findRowEndIndex(texts: readonly string[], startIndex: number): number {
   const firstText = texts[startIndex] ?? '';
@@ -53,7 +66,7 @@ function findRowEndIndex(texts: readonly string[], startIndex: number): number {
 
 /** Returns the lines that have content. */
 export function readLines(rawTexts: readonly string[]): RosterLine[] {
-  const texts = rawTexts.map(normalizeLine);
+  const texts = completeNumbering(rawTexts.map(normalizeLine).map(normalizeCommas));
   const replaceMarker = isNumberingSequential(texts)
     ? removeListMarker
     : convertNumberingToShirtNumber;
@@ -66,7 +79,12 @@ export function readLines(rawTexts: readonly string[]): RosterLine[] {
     if (!LINE_WITHOUT_CONTENT.test(rowText)) {
       // A marker without a name is kept, so that the error can quote it.
       const text = replaceMarker(rowText) || rowText;
-      lines.push({ lineNumber: startIndex + 1, text, hasListMarker: text !== rowText });
+      lines.push({
+        lineNumber: startIndex + 1,
+        text,
+        hasListMarker: text !== rowText,
+        followsBlankLine: LINE_WITHOUT_CONTENT.test(texts[startIndex - 1] ?? ''),
+      });
     }
     startIndex = endIndex + 1;
   }

@@ -1,16 +1,31 @@
-const BULLET = /^ *(?:[-*+>](?= )|-(?=\D)|[–—•·‣⁃∙・→■-◿☀-➿]|\p{Extended_Pictographic}) */u;
+/** Word copies its bullets as "o" or as private-use characters of the Symbol font. */
+const BULLET =
+  /^ *(?:[-*+>](?= )|-(?=\D)|o(?=\t)|[–—•·‣⁃∙・→■-◿☀-➿\uF0A7\uF0B7]|\p{Extended_Pictographic}) */u;
 const NUMBERING = /^ *(\d{1,3})(?:\.[)-]?|\))(?!\d) */;
+const CHECKBOX = /^ *\[[ x]?\] */i;
 const LETTERING = /^ *[a-z]\) +/;
 
 /** A numbered list may skip a number where someone deleted a line. */
 const MAX_NUMBERING_STEP = 2;
 
 function removeBullet(text: string): string {
-  return text.replace(BULLET, '').replace(LETTERING, '');
+  return text.replace(BULLET, '').replace(CHECKBOX, '').replace(LETTERING, '');
 }
 
 export function removeListMarker(text: string): string {
   return removeBullet(text).replace(NUMBERING, '');
+}
+
+/** Adds the full stop that was omitted from "2 Noah" below "1. Ava". */
+export function completeNumbering(texts: readonly string[]): string[] {
+  const completedTexts: string[] = [];
+  for (const text of texts) {
+    const previousNumber = NUMBERING.exec(completedTexts.at(-1) ?? '')?.[1];
+    const isNextItem =
+      previousNumber !== undefined && text.startsWith(`${Number(previousNumber) + 1} `);
+    completedTexts.push(isNextItem ? text.replace(' ', '. ') : text);
+  }
+  return completedTexts;
 }
 
 /** Rewrites "7. Ava" as "#7 Ava". */

@@ -4,6 +4,7 @@ import { createErrorEntry } from './errors';
 import type { HeaderlessRow } from './headerless-row';
 import { isProse } from './headings';
 import type { AmbiguousRowMode, Entry } from './types';
+import { DATE_TEXT } from './vocabulary';
 
 const CONJUNCTION = /(?:^| )(?:and|\+) |&/i;
 
@@ -35,7 +36,7 @@ export function parseHeaderlessRow(
   const [firstNameCell] = nameCells;
   if (firstNameCell === undefined) return [createErrorEntry('missingName', text)];
   // The whole row is reported, because the "Jo" of "Thanks, Jo" is no player either.
-  if (isProse(firstNameCell)) return [createErrorEntry('notPlayer', text)];
+  if (isProse(firstNameCell) || DATE_TEXT.test(text)) return [createErrorEntry('notPlayer', text)];
   if (!isAmbiguousRow(row, allRows)) return parseSeparatePlayers(row);
 
   switch (ambiguousRowMode) {

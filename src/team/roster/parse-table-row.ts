@@ -1,10 +1,16 @@
 import { detectDelimiter, splitCells } from './cells';
-import { createPlayerEntry, parseEntry, removeContactDetails, removeDecorations } from './entry';
+import {
+  createPlayerEntry,
+  parseEntry,
+  removeContactDetails,
+  removeDecorations,
+  splitRoleAnnotation,
+} from './entry';
 import { createErrorEntry } from './errors';
 import type { TableHeader } from './header';
 import { isProse } from './headings';
 import type { Entry } from './types';
-import { PLACEHOLDER_TEXT, ROLE_ANNOTATION } from './vocabulary';
+import { PLACEHOLDER_TEXT } from './vocabulary';
 
 const TOTAL_LABEL = /^(?:grand |sub)?totals?\b/i;
 
@@ -18,7 +24,7 @@ export function parseTableRow(text: string, header: TableHeader): Entry {
   const nameText = header.nameIndexes
     .map((index) => removeDecorations(cells[index] ?? ''))
     .join(' ');
-  const name = removeDecorations(nameText.replace(ROLE_ANNOTATION, ' '));
+  const { name, isKeeper } = splitRoleAnnotation(nameText);
   const isNote = cells.filter(Boolean).length === 1 && isProse(cells.join(' '));
   if (isNote || TOTAL_LABEL.test(name)) return createErrorEntry('notPlayer', text);
   if (name === '') return createErrorEntry('missingName', text);
@@ -26,5 +32,5 @@ export function parseTableRow(text: string, header: TableHeader): Entry {
   const numberCell = header.numberIndex === undefined ? undefined : cells[header.numberIndex];
   // A "Number" column may hold phone numbers.
   const numberText = removeContactDetails(numberCell ?? '');
-  return numberText ? createPlayerEntry(name, numberText) : parseEntry(name);
+  return numberText ? createPlayerEntry(name, numberText, isKeeper) : parseEntry(nameText);
 }

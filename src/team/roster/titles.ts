@@ -2,50 +2,81 @@ import { splitCells } from './cells';
 import { parseEntry } from './entry';
 import { isUnmappedHeader, parseHeader } from './header';
 import { isRecord, readHeaderlessRow } from './headerless-row';
-import { isHeading, isProse } from './headings';
+import { hasTrailingColon, isHeading, isProse } from './headings';
 import type { RosterLine } from './types';
+import { TEAM_NAME_TEXT } from './vocabulary';
 
-/** Several words, with no digit and no comma. */
-const PLAIN_PHRASE = /^[^\s\d,]+(?: [^\s\d,]+)+$/;
+/** More lines than this that read as names are a list of players, even above a header. */
+const MAX_TITLE_NAME_COUNT = 2;
+
+/** A shirt number, a second cell, or a role as in "Ava (GK)" and "Keeper: Ava". */
+const PLAYER_DETAIL = /[\d,(]|: \w/;
+const SEVERAL_WORDS = /\p{L} \p{L}{2}/u;
 
 /** "Players" is a section heading as often as a header, and may have names above it. */
 function isHeaderLine({ text }: RosterLine): boolean {
   return isUnmappedHeader(text) || (parseHeader(text) !== undefined && !isHeading(text));
 }
 
-function isLikelyPlayer(line: RosterLine, isOnlyLine: boolean): boolean {
-  const { nameCells, numberCells } = readHeaderlessRow(line.text);
-  const entry = parseEntry(nameCells[0] ?? '', numberCells);
-  if (entry.type === 'error' || isProse(line.text)) return false;
-  if (numberCells.length > 0) return true;
-
-  const { name, number } = entry.player;
-  return !isOnlyLine && (number !== undefined || !name.includes(' '));
-}
-
-/** Removes the lines above the first header, except those that are more likely to be players. */
-export function removeTableTitle(lines: readonly RosterLine[]): RosterLine[] {
-  const headerIndex = lines.findIndex(isHeaderLine);
-  return lines.filter(
-    (line, index) => index >= headerIndex || isLikelyPlayer(line, headerIndex === 1),
-  );
+function canBePlayer({ text }: RosterLine): boolean {
+  const { nameCells, numberCells } = readHeaderlessRow(text);
+  return parseEntry(nameCells[0] ?? '', numberCells).type === 'player' && !isProse(text);
 }
 
 function isListItem(line: RosterLine): boolean {
   return line.hasListMarker || isRecord(readHeaderlessRow(line.text));
 }
 
-/** Returns a first line such as "Harbour Hawks" above "Players", or above bullets or columns. */
+/** Removes the lines above the first header, except those that are more likely to be players. */
+export function removeTableTitle(lines: readonly RosterLine[]): readonly RosterLine[] {
+  const headerIndex = lines.findIndex(isHeaderLine);
+  if (headerIndex < 1) return lines;
+
+  const nameLines = lines.slice(0, headerIndex).filter(canBePlayer);
+  if (nameLines.length > MAX_TITLE_NAME_COUNT) return lines;
+
+  const playerLines = nameLines.filter(({ text }) => {
+    const { nameCells, numberCells } = readHeaderlessRow(text);
+    if (numberCells.length > 0 || nameCells.length > MAX_TITLE_NAME_COUNT) return true;
+    if (nameLines.length === 1 || TEAM_NAME_TEXT.test(text)) return false;
+    return /\d/.test(text) || !SEVERAL_WORDS.test(text);
+  });
+  return [...playerLines, ...lines.slice(headerIndex)];
+}
+
+/** Whether the lines of players share a format that firstText lacks. */
+function differsFromList(firstText: string, playerLines: readonly RosterLine[]): boolean {
+  const [firstPlayerLine, ...laterPlayerLines] = playerLines;
+  if (!firstPlayerLine || laterPlayerLines.length === 0) return false;
+  if (playerLines.every((line) => line.hasListMarker)) return true;
+  if (!SEVERAL_WORDS.test(firstText)) return false;
+  if (playerLines.every(isListItem)) return true;
+
+  // Among full names, or beside only two others, a line of several words is probably a player too.
+  const hasFullName = playerLines.some(({ text }) => SEVERAL_WORDS.test(text));
+  if (hasFullName || laterPlayerLines.length === 1) return false;
+
+  const isSeparateBlock =
+    firstPlayerLine.followsBlankLine && !laterPlayerLines.some((line) => line.followsBlankLine);
+  return isSeparateBlock || playerLines.every(({ text }) => /\d/.test(text));
+}
+
+/** Returns the first line of a list without a header if it is a title, such as "Harbour Hawks". */
 export function findListTitle(lines: readonly RosterLine[]): RosterLine | undefined {
   const [firstLine, ...laterLines] = lines;
-  if (!firstLine || firstLine.hasListMarker) return undefined;
+  const [secondLine] = laterLines;
+  if (!firstLine || !secondLine || firstLine.hasListMarker) return undefined;
 
   // With empty cells after it, the line is a player without a number, unless a blank line follows.
-  const precedesBlankLine = laterLines[0]?.lineNumber !== firstLine.lineNumber + 1;
-  const cells = splitCells(firstLine.text).filter((cell) => cell !== '' || !precedesBlankLine);
-  if (!PLAIN_PHRASE.test(cells.join())) return undefined;
-  if (parseHeader(laterLines[0]?.text ?? '')) return firstLine;
+  const cells = splitCells(firstLine.text);
+  const text = (secondLine.followsBlankLine ? cells.filter(Boolean) : cells).join();
+  if (PLAYER_DETAIL.test(text)) return undefined;
 
-  const playerLines = laterLines.filter(({ text }) => !isProse(text) && !isHeading(text));
-  return playerLines.length > 1 && playerLines.every(isListItem) ? firstLine : undefined;
+  const playerLines = laterLines.filter((line) => !isProse(line.text) && !isHeading(line.text));
+  const isTitle =
+    TEAM_NAME_TEXT.test(text) ||
+    hasTrailingColon(text) ||
+    (SEVERAL_WORDS.test(text) && parseHeader(secondLine.text) !== undefined) ||
+    differsFromList(text, playerLines);
+  return isTitle ? firstLine : undefined;
 }

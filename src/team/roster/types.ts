@@ -1,4 +1,5 @@
-export type RosterPlayer = { name: string; number?: number };
+/** nonRotating is set only with the markKeeper option. */
+export type RosterPlayer = { name: string; number?: number; nonRotating?: boolean };
 
 /** lineNumber starts at 1 and counts blank lines. */
 export type RosterError = { lineNumber: number; message: string };
@@ -10,9 +11,13 @@ export type RosterLine = {
   /** Normalized, and without its list marker. */
   text: string;
   hasListMarker: boolean;
+  followsBlankLine: boolean;
+  /** The label of the section that contains the line. */
+  heading?: string;
 };
 
-export type Entry = { type: 'player'; player: RosterPlayer } | { type: 'error'; message: string };
+export type Entry =
+  { type: 'player'; player: RosterPlayer; isKeeper: boolean } | { type: 'error'; message: string };
 
 /** How to read a row such as "Ava, Smith", which may be one player or two. */
 export type AmbiguousRowMode = 'report' | 'join' | 'split' | 'firstCell';

@@ -12,8 +12,10 @@ function matchWord(pattern: string): RegExp {
   return new RegExp(`(?:^|[\\s(,;])${pattern}(?=$|[\\s),;:.!?])`, 'i');
 }
 
+const KEEPER = createAlternation(String.raw`(?:goal\s?)?keeper goalie gk (?:in\s)?goals?`);
+
 const ROLE = createAlternation(String.raw`
-  goal\s?keeper keeper goalie gk defender defen[cs]e def midfielder midfield mid forward fwd
+  ${KEEPER} defender defen[cs]e def midfielder midfield mid forward fwd
   striker attacker attack winger wing sweeper pivot cent(?:er|re) guard middie ruck sub reserve
   (?:left|right|full|half|cent(?:er|re))[\s-]?(?:back|wing|mid|forward) (?:point|shooting)\sguard
   (?:goal|wing)\s(?:attack|defen[cs]e|shooter) (?:small|power)\sforward (?:vice[\s-])?captain capt vc
@@ -21,38 +23,66 @@ const ROLE = createAlternation(String.raw`
 `);
 
 const GROUP = createAlternation(String.raw`
-  team squad roster line-?up players names starters subs substitutes bench reserves boys girls
+  team squad roster line-?up players names starters subs substitutes reserves boys girls
   (?:goal)?keepers defenders midfielders forwards strikers attackers backs guards
 `);
 
 const TITLE_WORD = createAlternation(String.raw`
-  ${GROUP} list starting game match round season training vs v(?=\s[a-z]) today tomorrow
-  tonight week(?:end)? (?:mon|tues|wednes|thurs|fri|satur|sun)day u-?\d{1,2}s? under\s\d{1,2}s?
-  (?:19|20)\d\d
+  ${GROUP} list starting playing coming available game match round season league training vs
+  today tomorrow tonight morning week(?:end)? thursday saturday u-?\d{1,2}s? under\s\d{1,2}s?
+  (?:year|grade|division)\s\d+ (?:19|20)\d\d
 `);
 
 const MESSAGE_WORD = createAlternation(String.raw`
-  hi hello hey dear thanks thank cheers regards please sorry everyone you we our is are for from
-  here(?:['’]s)? playing coming (?:sub)?total omitted
+  hi hello hey thanks thank cheers regards please sorry everyone all parents we our is for from
+  this next see\syou here(?:['’]s)? (?:sub)?total omitted
 `);
 
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const MONTH = createAlternation(`
+  jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june? july? aug(?:ust)? sep(?:t|tember)?
+  oct(?:ober)? nov(?:ember)? dec(?:ember)?
+`);
+
+const STAFF = createAlternation('coach(?:es)? managers? referees? staff volunteers');
+
 const NON_PLAYER_WORD = createAlternation(String.raw`
-  coach manager referee can['’]t cannot won['’]t not out away absent unavailable injured sick
+  ${STAFF} can['’]t cannot won['’]t not out away absent unavailable injured sick
 `);
 
 export const ROLE_TEXT = matchWholeText(`${ROLE}(?: ?/ ?(?:${ROLE}|c))*`);
 
 /** Matches "(GK)", "(c)", a trailing "- defender" and a leading "Keeper:" or "Subs:". */
 export const ROLE_ANNOTATION = new RegExp(
-  `[(\\[](?:${ROLE}|c)[)\\]]|(?: [-–—] |: ?|(?<=\\d) )${ROLE}$| gk$|^(?:${ROLE}|${GROUP})(?::| [-–—] )`,
+  `[(\\[](?:${ROLE}|c)[)\\]]|(?: [-–—] |: ?|(?<=\\d) )${ROLE}$| (?:gk|in goals?)$|^(?:${ROLE}|${GROUP}|bench)(?::| [-–—] )|^gk `,
   'gi',
 );
 
 /** A line that only introduces the players below it. */
 export const SECTION_HEADING = matchWholeText(
-  `(?:(?:${GROUP}|(?:goal ?)?keeper|defen[cs]e|midfield|attack):?|${ROLE}:)`,
+  `(?:(?:${GROUP}|${STAFF}|bench|(?:goal ?)?keeper|defen[cs]e|midfield|attack):?|${ROLE}:)`,
 );
 
+export const STAFF_HEADING = matchWholeText(STAFF);
+
+/** A cell, a heading or an annotation that marks a keeper. */
+export const KEEPER_LABEL = matchWholeText(`\\W*${KEEPER}s?\\W*`);
+
+/** Real names that are also a role, an answer or a header label. */
+export const NAME_OR_LABEL_TEXT = matchWholeText('(?:wing|ga|wa|no|given|first|kid)');
+
+/** Real names that are also words of a title or a message. */
+export const NAME_OR_PROSE_TEXT = matchWord(`(?:${WEEKDAY}|you|are|dear|bench|v(?= \\D))`);
+
+export const TEAM_NAME_TEXT = matchWord(
+  createAlternation(`
+    a?fc club academy juniors social united rovers rangers wanderers athletic tigers lions eagles
+    hawks falcons sharks panthers wolves bears dragons warriors wildcats bulldogs rockets stars
+  `),
+);
+
+export const WEEKDAY_TEXT = matchWholeText(WEEKDAY);
+export const DATE_TEXT = matchWord(`${WEEKDAY},? (?:\\d+\\w* ${MONTH}|${MONTH} \\d+\\w*)`);
 export const TITLE_TEXT = matchWord(`${TITLE_WORD}(?:['’]s)?`);
 export const MESSAGE_TEXT = matchWord(MESSAGE_WORD);
 /** Text about an official or an absentee. */
@@ -92,4 +122,5 @@ export const LABEL_BY_COLUMN_TYPE = {
     `),
   ),
   number: matchWholeText(NUMBER_LABEL),
+  other: matchWholeText('(?:team|pos|position|age|parent|phone|email|notes?)'),
 };

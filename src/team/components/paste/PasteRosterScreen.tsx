@@ -3,46 +3,49 @@ import { useState, type ReactElement } from 'react';
 
 import { showToast } from '@/components/ui';
 import { formatCount } from '@/lib';
-import type { ScreenProps } from '@/navigation';
+import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 
-import { useExitConfirmation } from '../../hooks/use-exit-confirmation';
-import { addPlayers } from '../../player-actions';
-import type { RosterPlayer } from '../../roster/types';
-import { useTeam } from '../../team-store';
-import { DiscardSheet } from '../DiscardSheet';
 import { RosterPreviewView } from './RosterPreviewView';
 import { RosterTextView } from './RosterTextView';
+import { useExitConfirmation } from '../../hooks/use-exit-confirmation';
+import { useRosterPreview } from '../../hooks/use-roster-preview';
+import { addPlayers } from '../../player-actions';
+import type { RosterPlayer } from '../../roster/types';
+import type { Team } from '../../team';
+import { findTeam } from '../../team-store';
+import { DiscardSheet } from '../DiscardSheet';
 
-export function PasteRosterScreen({
-  navigation,
-  route,
-}: ScreenProps<'PasteRoster'>): ReactElement | undefined {
-  const { teamId } = route.params;
-  const team = useTeam(teamId);
+function RosterImport({ team }: { team: Team }): ReactElement {
+  const navigation = useAppNavigation();
   const runGuarded = useLimitGuard();
   const [text, setText] = useState('');
+  const [submittedText, setSubmittedText] = useState('');
+  const preview = useRosterPreview(submittedText, team);
   const [step, setStep] = useState<'text' | 'preview'>('text');
   const { isConfirming, confirmExit, cancelExit, exitScreen } = useExitConfirmation(
     text.trim() !== '',
     step === 'preview' ? () => setStep('text') : undefined,
   );
 
+  function showPreview(): void {
+    setSubmittedText(text);
+    setStep('preview');
+  }
+
   function submitPlayers(players: readonly RosterPlayer[]): void {
     // The screen has lost focus when the first tap of a double tap added the players.
     if (!navigation.isFocused()) return;
 
-    const detailsList = players.map((player) => ({ ...player, nonRotating: false }));
+    const detailsList = players.map((player) => ({ nonRotating: false, ...player }));
     runGuarded(
-      () => addPlayers(teamId, detailsList),
+      () => addPlayers(team.id, detailsList),
       () => {
         exitScreen(CommonActions.goBack());
         showToast({ title: `${formatCount(players.length, 'player')} added` });
       },
     );
   }
-
-  if (!team) return undefined;
 
   const sheet = isConfirming && (
     <DiscardSheet title="Discard this list?" onDiscard={confirmExit} onClose={cancelExit} />
@@ -51,7 +54,7 @@ export function PasteRosterScreen({
     return (
       <RosterPreviewView
         team={team}
-        text={text}
+        preview={preview}
         sheet={sheet}
         onEdit={() => setStep('text')}
         onAdd={submitPlayers}
@@ -64,7 +67,13 @@ export function PasteRosterScreen({
       text={text}
       sheet={sheet}
       onChange={setText}
-      onSubmit={() => setStep('preview')}
+      onSubmit={showPreview}
     />
   );
+}
+
+export function PasteRosterScreen({ route }: ScreenProps<'PasteRoster'>): ReactElement | undefined {
+  // A snapshot, so that the added players do not appear as duplicates while the screen closes.
+  const [team] = useState(() => findTeam(route.params.teamId));
+  return team && <RosterImport team={team} />;
 }

@@ -10,6 +10,7 @@ type Props = { row: PreviewRow; onToggle: () => void };
 
 export function RosterPreviewRow({ row, onToggle }: Props): ReactElement {
   const { player, note, isSelected } = row;
+  const selectedVariant = player.nonRotating ? 'keeper' : 'field';
   return (
     <Pressable
       role="checkbox"
@@ -20,9 +21,9 @@ export function RosterPreviewRow({ row, onToggle }: Props): ReactElement {
     >
       <ListRow
         title={player.name}
-        subtitle={note}
+        subtitle={note ?? (player.nonRotating ? 'Keeper, stays on' : undefined)}
         color={isSelected ? 'primary' : 'secondary'}
-        leading={<Shirt player={player} variant={isSelected ? 'field' : 'bench'} />}
+        leading={<Shirt player={player} variant={isSelected ? selectedVariant : 'bench'} />}
         trailing={
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

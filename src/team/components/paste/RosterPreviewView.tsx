@@ -15,20 +15,19 @@ import { AmbiguousRowQuestion } from './AmbiguousRowQuestion';
 import { RosterErrorList } from './RosterErrorList';
 import { RosterPreviewFooter } from './RosterPreviewFooter';
 import { RosterPreviewRow } from './RosterPreviewRow';
-import { useRosterPreview } from '../../hooks/use-roster-preview';
+import type { RosterPreview } from '../../hooks/use-roster-preview';
 import type { RosterPlayer } from '../../roster/types';
 import type { Team } from '../../team';
 
 type Props = {
   team: Team;
-  text: string;
+  preview: RosterPreview;
   sheet: ReactNode;
   onEdit: () => void;
   onAdd: (players: RosterPlayer[]) => void;
 };
 
-export function RosterPreviewView({ team, text, sheet, onEdit, onAdd }: Props): ReactElement {
-  const preview = useRosterPreview(text, team);
+export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props): ReactElement {
   const { rows, errors, hasAmbiguousRows } = preview;
   const selectedPlayers = rows.filter((row) => row.isSelected).map((row) => row.player);
   const areAllSelected = selectedPlayers.length === rows.length;
@@ -38,7 +37,7 @@ export function RosterPreviewView({ team, text, sheet, onEdit, onAdd }: Props): 
       {hasAmbiguousRows && (
         <AmbiguousRowQuestion
           value={preview.ambiguousRowMode}
-          onChange={preview.selectAmbiguousRowMode}
+          onChange={preview.setAmbiguousRowMode}
         />
       )}
       {errors.length > 0 && <RosterErrorList errors={errors} />}
@@ -47,7 +46,7 @@ export function RosterPreviewView({ team, text, sheet, onEdit, onAdd }: Props): 
           title={`${formatCount(rows.length, 'player')} found`}
           action={{
             label: areAllSelected ? 'Untick all' : 'Tick all',
-            onPress: () => preview.setAllSelected(!areAllSelected),
+            onPress: () => preview.setRowsSelected(rows, !areAllSelected),
           }}
         />
       )}
@@ -83,7 +82,10 @@ export function RosterPreviewView({ team, text, sheet, onEdit, onAdd }: Props): 
         ListEmptyComponent={hasAmbiguousRows ? null : emptyState}
         renderItem={({ item: row, index }) => (
           <CardSegment index={index} count={rows.length}>
-            <RosterPreviewRow row={row} onToggle={() => preview.toggleRow(index)} />
+            <RosterPreviewRow
+              row={row}
+              onToggle={() => preview.setRowsSelected([row], !row.isSelected)}
+            />
           </CardSegment>
         )}
       />
