@@ -55,7 +55,7 @@ export default defineConfig<DeviceOptions>({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview && expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npm run build:preview && expo serve dev/dist --port ${PREVIEW_PORT}`,
         port: PREVIEW_PORT,
         timeout: 600_000,
       },
