@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { gameSummarySchema, type GameSummary, type PlayerSummary } from '@/game-state';
-import { sum } from '@/lib';
+import { getTotalSec } from '@/lib';
 
 import { decodeStints, encodeStints, getBoundariesSec } from './stint-encoding';
 
@@ -38,7 +38,7 @@ function unpackPlayer(packedPlayer: PackedPlayer, boundariesSec: readonly number
     id,
     name,
     number: number ?? undefined,
-    playedSec: sum(stints.map(({ startSec, endSec }) => endSec - startSec)),
+    playedSec: getTotalSec(stints),
     targetSec,
     stints,
     isKeeper: tags.includes('keeper'),

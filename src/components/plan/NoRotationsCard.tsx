@@ -7,7 +7,7 @@ import { AppText, Card, Shirt } from '../ui';
 
 function getExplanation(game: Game): string {
   if (getPlanOutline(game).benchCount === 0) {
-    return 'With nobody on the bench, Evenbench just runs the clock. If someone turns up during the game, it plans the subs from there.';
+    return 'With nobody to bring on, Evenbench just runs the clock. If someone turns up during the game, it plans the subs from there.';
   }
   if (game.state !== 'ready') return 'No more subs fit into this game’s plan.';
   return 'No subs fit into this setup, so the bench doesn’t get on. Go back to Game setup and change the breaks or the rotations.';

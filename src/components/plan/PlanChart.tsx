@@ -8,7 +8,7 @@ import { SectionHeader } from '../ui';
 import { createPlanChartRows } from './plan-chart-rows';
 
 function isListedAsKeeper({ isCompared, player }: PlayerGameStat): boolean {
-  return !isCompared && player.position === 'field';
+  return !isCompared && player.position !== 'unavailable';
 }
 
 type Props = { game: Game; nowMs: number };

@@ -6,9 +6,9 @@ import { formatDuration } from '@/lib';
 import { AppText, Numeral, Pill, Scoreboard, type IconName } from '../ui';
 import type { PlanDescription } from './plan-description';
 
-type Verdict = { label: string; icon: IconName };
+type FairnessBadge = { label: string; icon: IconName };
 
-function getVerdict({ fairness, minSec, maxSec }: PlanDescription): Verdict {
+function getFairnessBadge({ fairness, minSec, maxSec }: PlanDescription): FairnessBadge {
   switch (fairness) {
     case 'noBench':
       return { label: 'Timer only', icon: 'stopwatch' };
@@ -28,8 +28,8 @@ function getVerdict({ fairness, minSec, maxSec }: PlanDescription): Verdict {
 type Props = { description: PlanDescription };
 
 export function PlanHeadline({ description }: Props): ReactElement {
-  const { tone, minSec, maxSec, resultText, scheduleText } = description;
-  const verdict = getVerdict(description);
+  const { tone, minSec, maxSec, rangeLabel, resultText, scheduleText } = description;
+  const badge = getFairnessBadge(description);
   const isRange = minSec !== maxSec;
   const maxText = formatDuration(maxSec);
 
@@ -37,14 +37,14 @@ export function PlanHeadline({ description }: Props): ReactElement {
     <Scoreboard className="rounded-card">
       <View
         accessible
-        aria-label={`${resultText}. ${verdict.label}. ${scheduleText}`}
+        aria-label={`${resultText}. ${badge.label}. ${scheduleText}`}
         className="px-[18px] pb-2 pt-3"
       >
         <View className="flex-row items-center justify-between gap-3">
           <AppText variant="caption" color="on-scoreboard-secondary" className="shrink">
-            {isRange ? 'Players get' : 'Everyone plays'}
+            {rangeLabel}
           </AppText>
-          <Pill {...verdict} tone={tone} />
+          <Pill {...badge} tone={tone} />
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Numeral size={isRange ? 35 : 44} color="accent">

@@ -1,11 +1,14 @@
 import {
   getBreakTimesSec,
+  getLineup,
   getPlanBalance,
   getPlanOutline,
   getPlayerStats,
   hasManualRotations,
   type Game,
+  type GamePlayer,
   type PlanBalance,
+  type PlayerGameStat,
 } from '@/game-state';
 import { formatCount, formatDuration } from '@/lib';
 import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
@@ -33,15 +36,24 @@ export type PlanDescription = {
   fairness: Fairness;
   tone: Tone;
   balance: PlanBalance;
-  /** The range of the rotating players' projected times. */
+  /** The players whose times are compared. */
+  stats: PlayerGameStat[];
+  /** The range of their projected times. */
   minSec: number;
   maxSec: number;
   /** For example "3 subs every 5:00". */
   scheduleText: string;
+  /** Introduces the range, for example "Everyone plays". */
+  rangeLabel: string;
   /** For example "Everyone plays 25:00". */
   resultText: string;
   rotationCount: number;
 };
+
+/** Returns the non-rotating players on the bench, who get no time. */
+export function getReservePlayers(game: Game): GamePlayer[] {
+  return getLineup(game).bench.filter((player) => player.nonRotating);
+}
 
 function hasNoBench(game: Game): boolean {
   const { benchCount, rotationCount } = getPlanOutline(game);
@@ -78,36 +90,46 @@ function formatShare(playerCount: number, projectedSec: number): string {
   return `${formatCount(playerCount, 'plays', 'play')} ${formatDuration(projectedSec)}`;
 }
 
-function formatResult(projectedSecs: readonly number[], minSec: number, maxSec: number): string {
-  if (minSec === maxSec) return `Everyone plays ${formatDuration(maxSec)}`;
+function getRangeLabel(game: Game, rangeSec: number): string {
+  if (getReservePlayers(game).length > 0) return 'Rotating players get';
+  return rangeSec === 0 ? 'Everyone plays' : 'Players get';
+}
 
-  const minCount = projectedSecs.filter((projectedSec) => projectedSec === minSec).length;
-  const maxCount = projectedSecs.filter((projectedSec) => projectedSec === maxSec).length;
-  const hasTwoShares = minCount + maxCount === projectedSecs.length;
+type ProjectedRange = Pick<PlanDescription, 'stats' | 'minSec' | 'maxSec' | 'rangeLabel'>;
+
+function getProjectedRange(game: Game, nowMs: number): ProjectedRange {
+  const stats = getPlayerStats(game, nowMs).filter((stat) => stat.isCompared);
+  const projectedSecs = stats.map((stat) => stat.projectedSec);
+  const maxSec = Math.max(0, ...projectedSecs);
+  const minSec = Math.min(maxSec, ...projectedSecs);
+  return { stats, minSec, maxSec, rangeLabel: getRangeLabel(game, maxSec - minSec) };
+}
+
+function formatResult({ stats, minSec, maxSec, rangeLabel }: ProjectedRange): string {
+  if (minSec === maxSec) return `${rangeLabel} ${formatDuration(maxSec)}`;
+
+  const minCount = stats.filter((stat) => stat.projectedSec === minSec).length;
+  const maxCount = stats.filter((stat) => stat.projectedSec === maxSec).length;
+  const hasTwoShares = minCount + maxCount === stats.length;
   if (hasTwoShares && maxSec - minSec > MAX_EVEN_SPREAD_SEC) {
     return `${formatShare(maxCount, maxSec)} and ${formatShare(minCount, minSec)}`;
   }
-  return `Players get ${formatDuration(minSec)} to ${formatDuration(maxSec)}`;
+  return `${rangeLabel} ${formatDuration(minSec)} to ${formatDuration(maxSec)}`;
 }
 
 /** Describes how the game ends if the plan is followed. nowMs matters only to a running clock. */
 export function describePlan(game: Game, nowMs = 0): PlanDescription {
   const balance = getPlanBalance(game, nowMs);
-  const projectedSecs = getPlayerStats(game, nowMs)
-    .filter((stat) => stat.isCompared)
-    .map((stat) => stat.projectedSec);
-  const maxSec = Math.max(0, ...projectedSecs);
-  const minSec = Math.min(maxSec, ...projectedSecs);
-  const fairness = getFairness(game, balance, maxSec - minSec);
+  const range = getProjectedRange(game, nowMs);
+  const fairness = getFairness(game, balance, range.maxSec - range.minSec);
 
   return {
+    ...range,
     fairness,
     tone: TONE_BY_FAIRNESS[fairness],
     balance,
-    minSec,
-    maxSec,
     scheduleText: formatSchedule(game),
-    resultText: formatResult(projectedSecs, minSec, maxSec),
+    resultText: formatResult(range),
     rotationCount: getPlanOutline(game).rotationCount,
   };
 }

@@ -1,51 +1,89 @@
-import { getRotationPairs, type Game } from '@/game-state';
+import {
+  getBreakLabelAt,
+  getClockReading,
+  getLineup,
+  getPeriodLabel,
+  getRotationPairs,
+  type Game,
+} from '@/game-state';
+import { formatDuration } from '@/lib';
 
+import { formatPair } from '../player-names';
 import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
-import { describePlan } from './plan-description';
-import { formatDueTime } from './rotation-text';
-import { formatPair } from '../player-names';
-import { createTimeline, type TimelineItem } from './timeline';
+import { describePlan, type PlanDescription } from './plan-description';
+import { formatPeriods, hasPeriodInTime } from './rotation-text';
+import { getRemainingTimeline, type TimelineItem } from './timeline';
 
-function formatHeading(game: Game, nowMs: number): string[] {
-  const description = describePlan(game, nowMs);
-  const notice = getBalanceNotice(game, description);
-  const lines = [
-    `${game.teamName} · Rotation plan`,
-    `${description.resultText}. ${description.scheduleText}.`,
-  ];
-  return notice ? [...lines, notice.message] : lines;
+function formatTitle({ teamName, state, config }: Game, description: PlanDescription): string[] {
+  if (state !== 'ready') return [`${teamName} · Rest of the game`];
+  return [`${teamName} · Rotation plan`, `${formatPeriods(config)}. ${description.scheduleText}.`];
 }
 
-function formatStartingLineup({ players }: Game): string[] {
-  const fieldPlayers = players.filter(({ position }) => position === 'field');
+function formatHeading(game: Game, description: PlanDescription): string[] {
+  const lines = [...formatTitle(game, description), `${description.resultText}.`];
+  const notice = getBalanceNotice(game, description);
+  return notice ? [...lines, `${notice.title}: ${notice.message}`] : lines;
+}
+
+function formatLineup(game: Game): string[] {
+  const { field, bench, unavailable } = getLineup(game);
+  const fieldLabel = game.state === 'ready' ? 'Starting' : 'On now';
   const playersByLabel = {
-    Starting: fieldPlayers.filter((player) => !player.nonRotating),
-    'In goal': fieldPlayers.filter((player) => player.nonRotating),
-    Bench: players.filter(({ position }) => position === 'bench'),
+    [fieldLabel]: field.filter((player) => !player.nonRotating),
+    'In goal': field.filter((player) => player.nonRotating),
+    Bench: bench,
+    Out: unavailable.filter((player) => player.outReason),
   };
   return Object.entries(playersByLabel)
-    .filter(([, group]) => group.length > 0)
-    .map(([label, group]) => `${label}: ${group.map(({ name }) => name).join(', ')}`);
+    .filter(([, players]) => players.length > 0)
+    .map(([label, players]) => `${label}: ${players.map(({ name }) => name).join(', ')}`);
 }
 
-function formatTimelineItem(game: Game, item: TimelineItem): string[] {
-  if (item.type === 'break') {
-    if (!item.keeperChange) return [item.label];
-    const { incomingName, outgoingName } = item.keeperChange;
-    return [`${item.label} keeper swap`, `• ${incomingName} in goal for ${outgoingName}`];
-  }
+/** A reader cannot see the clock's direction, so a count-down time says "left". */
+function formatTimeHeading(game: Game, gameSec: number): string {
+  const breakLabel = getBreakLabelAt(game, gameSec);
+  if (breakLabel) return breakLabel;
 
-  const { dueSec, status } = item.rotation;
-  const statusText = status === 'planned' ? '' : ` (${status})`;
-  const pairLines = getRotationPairs(game, item.rotation).map((pair) => `• ${formatPair(pair)}`);
-  return [`${formatDueTime(game, dueSec)}${statusText}`, ...pairLines];
+  const { periodIndex, clockSec } = getClockReading(game, gameSec);
+  if (!game.config.countDown) return formatDuration(clockSec);
+
+  const remainingText = `${formatDuration(clockSec)} left`;
+  if (!hasPeriodInTime(game.config)) return remainingText;
+  return `${getPeriodLabel(game.config, periodIndex)}, ${remainingText}`;
+}
+
+function formatChanges(game: Game, item: TimelineItem): string[] {
+  if (item.type === 'rotation') return getRotationPairs(game, item.rotation).map(formatPair);
+  if (!item.keeperChange) return [];
+  return [`${item.keeperChange.incomingName} in goal for ${item.keeperChange.outgoingName}`];
+}
+
+/** A keeper swap and a rotation at the same time share one paragraph. */
+function formatTimeline(game: Game): string[][] {
+  const linesBySec = new Map<number, string[]>();
+  for (const item of getRemainingTimeline(game)) {
+    const lines = linesBySec.get(item.atSec) ?? [formatTimeHeading(game, item.atSec)];
+    const changeLines = formatChanges(game, item).map((change) => `• ${change}`);
+    linesBySec.set(item.atSec, [...lines, ...changeLines]);
+  }
+  return [...linesBySec.values()];
+}
+
+function formatProjectedMinutes({ stats, minSec, maxSec }: PlanDescription): string[] {
+  if (minSec === maxSec) return [];
+  const playerLines = stats.map(
+    ({ player, projectedSec }) => `• ${player.name} ${formatDuration(projectedSec)}`,
+  );
+  return ['Projected minutes', ...playerLines];
 }
 
 export function formatPlanShareText(game: Game, nowMs: number): string {
+  const description = describePlan(game, nowMs);
   return joinParagraphs([
-    formatHeading(game, nowMs),
-    formatStartingLineup(game),
-    ...createTimeline(game).map((item) => formatTimelineItem(game, item)),
+    formatHeading(game, description),
+    formatLineup(game),
+    ...formatTimeline(game),
+    formatProjectedMinutes(description),
   ]);
 }

@@ -1,11 +1,19 @@
-import { formatGameTime, getBreakLabelAt, type Game } from '@/game-state';
+import { getPeriodCount, type GameConfig } from '@/game-state';
+import { formatDuration } from '@/lib';
 
-/** Returns the name of the break at dueSec, or else the time in the clock's direction. */
-export function formatDueTime(game: Game, dueSec: number): string {
-  return getBreakLabelAt(game, dueSec) ?? formatGameTime(game, dueSec);
+const PERIODS_BY_BREAKS: Record<GameConfig['breaks'], string> = {
+  none: '1 period',
+  half: '2 halves',
+  quarters: '4 quarters',
+};
+
+/** Returns, for example, "2 halves of 20:00". */
+export function formatPeriods(config: GameConfig): string {
+  const periodLengthSec = config.lengthSec / getPeriodCount(config);
+  return `${PERIODS_BY_BREAKS[config.breaks]} of ${formatDuration(periodLengthSec)}`;
 }
 
 /** Counting down, the clock restarts in every period, so a time also has to name its period. */
-export function hasPeriodInTime({ countDown, breaks }: Game['config']): boolean {
+export function hasPeriodInTime({ countDown, breaks }: GameConfig): boolean {
   return countDown && breaks !== 'none';
 }

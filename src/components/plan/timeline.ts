@@ -3,6 +3,7 @@ import {
   getBreakTimesSec,
   getPendingKeeperSwap,
   getPeriodEndLabel,
+  getPeriodEndSec,
   getPlayer,
   type Game,
   type Rotation,
@@ -63,6 +64,14 @@ export function createTimeline(game: Game): TimelineItem[] {
     items.splice(index === -1 ? items.length : index, 0, breakItem);
   }
   return items;
+}
+
+/** Omits the done and skipped rotations, and the breaks that are over. */
+export function getRemainingTimeline(game: Game): TimelineItem[] {
+  const periodEndSec = getPeriodEndSec(game, game.periodIndex);
+  return createTimeline(game).filter((item) =>
+    item.type === 'rotation' ? item.rotation.status === 'planned' : item.atSec >= periodEndSec,
+  );
 }
 
 /** Keeps the next rotation in view by replacing all but the latest done or skipped rows. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { OutReason, Stint } from '@/game-state';
-import { formatDuration, sum } from '@/lib';
+import { formatDuration, getTotalSec } from '@/lib';
 
 import { ListCard, ListRow, Numeral, Pill, SectionHeader, Shirt } from '../ui';
 import { BADGE_BY_OUT_REASON } from './chart-data';
@@ -16,7 +16,14 @@ type Keeper = {
 };
 
 function formatTotal(stints: readonly Stint[]): string {
-  return formatDuration(sum(stints.map(({ startSec, endSec }) => endSec - startSec)));
+  return formatDuration(getTotalSec(stints));
+}
+
+function formatGoalTime(stints: readonly Stint[]): string | undefined {
+  const goalStints = stints.filter((stint) => stint.inGoal);
+  if (goalStints.length === 0) return 'No time in goal';
+  if (goalStints.length === stints.length) return undefined;
+  return `${formatTotal(goalStints)} of it in goal`;
 }
 
 function KeeperRow({ keeper }: { keeper: Keeper }): ReactElement {
@@ -27,7 +34,7 @@ function KeeperRow({ keeper }: { keeper: Keeper }): ReactElement {
       <ListRow
         leading={<Shirt player={keeper} variant="keeper" />}
         title={keeper.name}
-        subtitle={goalText === totalText ? undefined : `${goalText} of it in goal`}
+        subtitle={formatGoalTime(keeper.stints)}
         trailing={
           <>
             <Numeral size={22}>{totalText}</Numeral>
@@ -41,12 +48,13 @@ function KeeperRow({ keeper }: { keeper: Keeper }): ReactElement {
 
 type Props = { keepers: readonly Keeper[] };
 
-/** Lists the players who finish in goal and are therefore outside the fairness figures. */
+/** Lists the non-rotating players, in goal or on the bench, who are outside the fairness figures. */
 export function KeeperList({ keepers }: Props): ReactElement | null {
   if (keepers.length === 0) return null;
+  const hasReserve = keepers.some(({ stints }) => stints.length === 0);
   return (
     <>
-      <SectionHeader title="In goal" />
+      <SectionHeader title={hasReserve ? 'Not rotating' : 'In goal'} />
       <ListCard>
         {keepers.map((keeper) => (
           <KeeperRow key={keeper.id} keeper={keeper} />

@@ -26,46 +26,66 @@ export function isEvenGame(summary: GameSummary): boolean {
   );
 }
 
-function formatSubject(players: readonly PlayerSummary[]): string {
+/** A non-rotating player who never left the bench. */
+export function isReserve(player: PlayerSummary): boolean {
+  return player.isKeeper && player.playedSec === 0;
+}
+
+/** Returns undefined if players is empty or their names are too long to list. */
+function formatNames(players: readonly PlayerSummary[]): string | undefined {
   const nameList = formatList(players.map(({ name }) => name));
   const isTooLong = players.length > 1 && nameList.length > MAX_NAME_LIST_LENGTH;
-  return isTooLong ? formatCount(players.length, 'player') : nameList;
+  return players.length === 0 || isTooLong ? undefined : nameList;
+}
+
+function formatSubject(players: readonly PlayerSummary[]): string {
+  return formatNames(players) ?? formatCount(players.length, 'player');
 }
 
 export function getSummaryTitle(summary: GameSummary): string {
   return summary.endedEarly ? 'Ended early' : 'Full time';
 }
 
-export function getSummaryHeadline(summary: GameSummary): string {
-  if (summary.lengthSec === 0) return 'No time was played';
-  if (isEvenGame(summary)) {
-    const hasPlayerOut = summary.players.some((player) => player.outReason);
-    return hasPlayerOut ? 'A fair go for all who finished' : 'Everyone got a fair go';
-  }
+function getEvenHeadline({ players }: GameSummary): string {
+  if (players.some(isReserve)) return 'A fair go for all who rotated';
+  if (players.some((player) => player.outReason)) return 'A fair go for all who finished';
+  return 'Everyone got a fair go';
+}
 
+function getUnevenHeadline(summary: GameSummary): string {
   const players = getComparedPlayers(summary);
   const shortPlayers = players.filter(
     (player) => getDeviationSec(player) < -TARGET_TOLERANCE_SEC || hasMissedGame(player),
   );
-  if (shortPlayers.length > 0) return `${formatSubject(shortPlayers)} got less time`;
-
   const overPlayers = players.filter((player) => getDeviationSec(player) > TARGET_TOLERANCE_SEC);
-  return `${formatSubject(overPlayers)} got extra time`;
+  const canNameOnlyOverPlayers = !formatNames(shortPlayers) && formatNames(overPlayers);
+  if (shortPlayers.length === 0 || canNameOnlyOverPlayers) {
+    return `${formatSubject(overPlayers)} got extra time`;
+  }
+  return `${formatSubject(shortPlayers)} got less time`;
 }
 
-/** Returns the sentences that explain why the targets differ from those before kick-off. */
+export function getSummaryHeadline(summary: GameSummary): string {
+  if (summary.lengthSec === 0) return 'No time was played';
+  return isEvenGame(summary) ? getEvenHeadline(summary) : getUnevenHeadline(summary);
+}
+
+/** Returns the sentences that explain why some players have another target, or none. */
 export function getSummaryNotes(summary: GameSummary): string[] {
+  if (summary.lengthSec === 0) return [];
+
   const playersByEvent = {
     'arrived late': summary.players.filter((player) => player.arrivedLate),
     'got injured': summary.players.filter((player) => player.outReason === 'injured'),
     'left early': summary.players.filter((player) => player.outReason === 'left'),
+    'stayed on the bench': summary.players.filter(isReserve),
   };
 
   const notes: string[] = [];
   for (const [event, players] of Object.entries(playersByEvent)) {
     if (players.length > 0) notes.push(`${formatSubject(players)} ${event}.`);
   }
-  if (summary.endedEarly && summary.lengthSec > 0) {
+  if (summary.endedEarly) {
     notes.push(`Targets cover the ${formatDuration(summary.lengthSec)} played.`);
   }
   return notes;

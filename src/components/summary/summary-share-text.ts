@@ -1,5 +1,5 @@
 import type { GameSummary, PlayerSummary } from '@/game-state';
-import { formatDeviation, formatDuration } from '@/lib';
+import { formatDeviation, formatDuration, getTotalSec } from '@/lib';
 
 import { joinParagraphs } from '../share';
 import { formatGameDate } from './game-date';
@@ -8,19 +8,29 @@ import {
   getSummaryHeadline,
   getSummaryNotes,
   getSummaryTitle,
+  isReserve,
 } from './summary-description';
 
-function getPlayerRemark(player: PlayerSummary): string | undefined {
-  if (player.isKeeper) return 'keeper';
-  if (player.outReason) return player.outReason;
+function getPlayerRemarks(player: PlayerSummary, teamTargetSec: number): string[] {
+  if (isReserve(player)) return [];
+  if (player.isKeeper) return ['keeper'];
+  if (player.outReason) return [player.outReason];
+
+  const remarks: string[] = [];
   const deviationSec = getDeviationSec(player);
-  return deviationSec === 0 ? undefined : formatDeviation(deviationSec);
+  const goalSec = getTotalSec(player.stints.filter((stint) => stint.inGoal));
+  if (deviationSec !== 0) remarks.push(formatDeviation(deviationSec));
+  if (player.targetSec !== teamTargetSec) {
+    remarks.push(`target ${formatDuration(player.targetSec)}`);
+  }
+  if (goalSec > 0) remarks.push(`${formatDuration(goalSec)} in goal`);
+  return remarks;
 }
 
-function formatPlayerLine(player: PlayerSummary): string {
+function formatPlayerLine(player: PlayerSummary, teamTargetSec: number): string {
   const line = `• ${player.name} ${formatDuration(player.playedSec)}`;
-  const remark = getPlayerRemark(player);
-  return remark ? `${line} (${remark})` : line;
+  const remarks = getPlayerRemarks(player, teamTargetSec);
+  return remarks.length > 0 ? `${line} (${remarks.join(', ')})` : line;
 }
 
 export function formatSummaryShareText(summary: GameSummary): string {
@@ -32,7 +42,7 @@ export function formatSummaryShareText(summary: GameSummary): string {
     ],
     [
       `Minutes played (target ${formatDuration(summary.targetSec)})`,
-      ...summary.players.map(formatPlayerLine),
+      ...summary.players.map((player) => formatPlayerLine(player, summary.targetSec)),
     ],
   ]);
 }

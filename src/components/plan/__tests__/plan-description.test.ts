@@ -6,7 +6,13 @@ import {
   PROPERTY_PARAMETERS,
   runScenario,
 } from '@tests/support/game-arbitraries';
-import { createPausedGame, createReadyGame, NOW_MS } from '@tests/support/game-builders';
+import {
+  createPausedGame,
+  createPlayer,
+  createPlayers,
+  createReadyGame,
+  NOW_MS,
+} from '@tests/support/game-builders';
 import { NETBALL_OPTIONS } from '@tests/support/history-builders';
 
 import { getBalanceNotice } from '../balance-notice';
@@ -46,6 +52,34 @@ test.each([
 
 test('a non-rotating keeper is outside the range', () => {
   expect(describePlan(createReadyGame({ hasKeeper: true })).maxSec).toBe(1500);
+});
+
+describe('with a non-rotating player on the bench', () => {
+  const players = [...createPlayers(), createPlayer('Gus', { nonRotating: true })];
+
+  test('the result does not say "Everyone"', () => {
+    const { resultText } = describePlan(createReadyGame({ players }));
+
+    expect(resultText).toBe('Rotating players get 25:00');
+  });
+
+  test('the notice names that player', () => {
+    expect(getNotice(createReadyGame({ players })).title).toBe('Gus isn’t in the plan');
+  });
+});
+
+test('keepers whose half in goal exceeds the equal share are given as the cause', () => {
+  const game = createReadyGame({
+    playerCount: 11,
+    onFieldCount: 5,
+    hasKeeper: true,
+    plannedKeeperId: 'finn',
+  });
+
+  expect(getNotice(game)).toMatchObject({
+    title: 'Time in goal is more than an equal share',
+    message: 'Ava, Noah, Mia, Leo, Zoe, Kai and 4 others get 4:00 less.',
+  });
 });
 
 test('a spread of 60 s has no notice', () => {

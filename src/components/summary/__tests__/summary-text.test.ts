@@ -1,4 +1,5 @@
 import { getGameSummary } from '@/game-state';
+import { createPlayer, createPlayers } from '@tests/support/game-builders';
 import { createDisruptedGame, createSummary, finishGame } from '@tests/support/history-builders';
 
 import { formatGameDate } from '../game-date';
@@ -48,6 +49,18 @@ describe('getSummaryHeadline', () => {
     expect(getSummaryHeadline(summary)).toBe('A fair go for all who finished');
   });
 
+  test('does not say "Everyone" if a non-rotating player stayed on the bench', () => {
+    const players = [...createPlayers(), createPlayer('Gus', { nonRotating: true })];
+
+    expect(getSummaryHeadline(createSummary({ players }))).toBe('A fair go for all who rotated');
+  });
+
+  test('names the players above target if those below it are too many to name', () => {
+    const options = { playerCount: 11, onFieldCount: 5, hasKeeper: true, plannedKeeperId: 'finn' };
+
+    expect(getSummaryHeadline(createSummary(options))).toBe('Finn and Sam got extra time');
+  });
+
   test('says so if the game ended at 0:00', () => {
     expect(getSummaryHeadline(createSummary({ elapsedSec: 0 }))).toBe('No time was played');
   });
@@ -73,4 +86,11 @@ test('the shared text lists each player with any deviation', () => {
     '• Leo 20:00',
     '• Sam 40:00 (keeper)',
   ]);
+});
+
+test('the shared text explains a keeper’s own target', () => {
+  const options = { playerCount: 3, onFieldCount: 2, lengthSec: 1800, countsGoalTime: false };
+  const summary = createSummary({ ...options, hasKeeper: true, plannedKeeperId: 'ava' });
+
+  expect(formatSummaryShareText(summary)).toContain('• Sam 20:00 (target 20:00, 15:00 in goal)');
 });
