@@ -1,24 +1,24 @@
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { useGameStore } from '@/game';
 import { gameSchema, hasKickedOff } from '@/game-state';
-import { MS_PER_SEC } from '@/lib';
 import { createPersistedStore } from '@/storage';
 import { findTeam, useTeamStore } from '@/team';
 
 import { savedLineupSchema } from './lineup/saved-lineup';
 
-const SEC_PER_DAY = 86_400;
+const MS_PER_DAY = 86_400_000;
 
-/** Long enough to prepare midweek, and short enough that last week's absences are forgotten. */
-const MAX_DRAFT_AGE_MS = 6 * SEC_PER_DAY * MS_PER_SEC;
+/** An older draft was either prepared a week ahead or made for a game that was cancelled. */
+const STALE_DRAFT_AGE_MS = 6 * MS_PER_DAY;
 
 const storedDraftSchema = z.object({
   teamId: z.string(),
   updatedAtMs: z.number(),
   lineup: savedLineupSchema.optional(),
-  /** A plan with manual edits. It applies while the lineup and the setup match inputKey. */
-  editedPlan: z.object({ inputKey: z.string(), game: gameSchema }).optional(),
+  /** A plan with manual edits. It applies while the lineup and the setup match planKey. */
+  editedPlan: z.object({ planKey: z.string(), game: gameSchema }).optional(),
 });
 
 type StoredDraft = z.infer<typeof storedDraftSchema>;
@@ -37,6 +37,12 @@ export function useStoredDraft(teamId: string): StoredDraft | undefined {
   return useDraftStore(({ drafts }) => drafts.find((draft) => draft.teamId === teamId));
 }
 
+export function useIsDraftStale(teamId: string): boolean {
+  const draft = useStoredDraft(teamId);
+  const [mountedAtMs] = useState(Date.now);
+  return draft !== undefined && mountedAtMs - draft.updatedAtMs > STALE_DRAFT_AGE_MS;
+}
+
 export function updateDraft(
   teamId: string,
   changes: Pick<StoredDraft, 'lineup' | 'editedPlan'>,
@@ -52,10 +58,6 @@ function discardDrafts(shouldDiscard: (draft: StoredDraft) => boolean): void {
   const { drafts } = useDraftStore.getState();
   if (!drafts.some(shouldDiscard)) return;
   useDraftStore.setState({ drafts: drafts.filter((draft) => !shouldDiscard(draft)) });
-}
-
-export function discardExpiredDrafts(): void {
-  discardDrafts((draft) => Date.now() - draft.updatedAtMs > MAX_DRAFT_AGE_MS);
 }
 
 // A draft lasts until kick-off, so that a lineup can still be corrected after "Start game".

@@ -1,4 +1,4 @@
-import type { GameConfig, GameInput } from '@/game-state';
+import type { Game, GameConfig, GameInput } from '@/game-state';
 import type { Team } from '@/team';
 
 import { getPlannedKeeper } from './lineup/keepers';
@@ -18,9 +18,18 @@ export function createGameInput(team: Team, config: GameConfig, lineup: Starting
   };
 }
 
-/** The planner is deterministic, so inputs with the same key have the same plan. */
-export function getInputKey(input: GameInput): string {
-  // The order of a player's properties can change when the roster is stored and read again.
-  const players = input.players.map((player) => JSON.stringify(player, Object.keys(player).sort()));
-  return JSON.stringify({ ...input, players });
+/** Identifies the parts of input that an edited plan depends on. */
+export function getPlanKey({ config, players, plannedKeeperId }: GameInput): string {
+  const { lengthSec, breaks, onFieldCount, planMode, countsGoalTime } = config;
+  return JSON.stringify({
+    config: { lengthSec, breaks, onFieldCount, planMode, countsGoalTime },
+    customPlan: planMode === 'custom' ? [config.periodSec, config.subsPerRotation] : undefined,
+    players: players.map(({ id, position, nonRotating }) => [id, position, nonRotating]),
+    plannedKeeperId,
+  });
+}
+
+/** Gives game the names, shirt numbers and clock settings of input, which has the same plan key. */
+export function mergeGameInput(game: Game, { teamName, config, players }: GameInput): Game {
+  return { ...game, teamName, config, players: [...players] };
 }

@@ -1,17 +1,26 @@
 import { DEFAULT_GAME_CONFIG } from '@/game-state';
 import { createTeam } from '@tests/support/team-builders';
 
-import { createGameInput, getInputKey } from '../game-input';
+import { createGameInput, getPlanKey } from '../game-input';
 import { AVA, createLineup, KAI } from './lineup-builders';
 
-function getKeyForField(field) {
-  return getInputKey(createGameInput(createTeam(), DEFAULT_GAME_CONFIG, createLineup({ field })));
+function createPlanKey({ field = [AVA, KAI], config = {} } = {}) {
+  const gameConfig = { ...DEFAULT_GAME_CONFIG, ...config };
+  return getPlanKey(createGameInput(createTeam(), gameConfig, createLineup({ field })));
 }
 
-test('getInputKey ignores the order of the properties of a player', () => {
-  expect(getKeyForField([{ ...AVA, number: 4 }])).toBe(getKeyForField([{ number: 4, ...AVA }]));
+test.each([
+  ['a name and a shirt number', { field: [{ ...AVA, name: 'Eva', number: 4 }, KAI] }],
+  ['the clock settings', { config: { countDown: true, breakSec: 60, warnLeadSec: 45 } }],
+  ['periodSec outside custom mode', { config: { periodSec: 120 } }],
+])('getPlanKey ignores %s', (_, changes) => {
+  expect(createPlanKey(changes)).toBe(createPlanKey());
 });
 
-test('getInputKey depends on the lineup order', () => {
-  expect(getKeyForField([AVA, KAI])).not.toBe(getKeyForField([KAI, AVA]));
+test.each([
+  ['the lineup order', { field: [KAI, AVA] }],
+  ['nonRotating', { field: [{ ...AVA, nonRotating: true }, KAI] }],
+  ['lengthSec', { config: { lengthSec: 3000 } }],
+])('getPlanKey depends on %s', (_, changes) => {
+  expect(createPlanKey(changes)).not.toBe(createPlanKey());
 });

@@ -1,5 +1,13 @@
+import { DEFAULT_GAME_CONFIG } from '@/game-state';
+
 import { AVA, createLineup, KAI, NOAH, SAM } from './lineup-builders';
-import { clearKeeper, getPlannedKeeper, setKeeper, setPlannedKeeper } from '../lineup/keepers';
+import {
+  benchPlannedKeeper,
+  clearKeeper,
+  getPlannedKeeper,
+  setKeeper,
+  setPlannedKeeper,
+} from '../lineup/keepers';
 
 const ROTATING_SAM = { ...SAM, nonRotating: false };
 
@@ -53,5 +61,25 @@ describe('getPlannedKeeper', () => {
     const lineup = createLineup({ field: [AVA, NOAH], plannedKeeperId: 'ava' });
 
     expect(getPlannedKeeper(lineup)).toBeUndefined();
+  });
+});
+
+describe('benchPlannedKeeper', () => {
+  const lineup = createLineup({ field: [SAM, AVA], bench: [KAI, NOAH], plannedKeeperId: 'ava' });
+
+  test('replaces a second-half keeper whose half in goal is a full share', () => {
+    expect(benchPlannedKeeper(lineup, DEFAULT_GAME_CONFIG).field).toEqual([SAM, KAI]);
+  });
+
+  test('changes nothing if the equal share exceeds a half', () => {
+    const smallerLineup = { ...lineup, bench: [KAI] };
+
+    expect(benchPlannedKeeper(smallerLineup, DEFAULT_GAME_CONFIG).field).toEqual([SAM, AVA]);
+  });
+
+  test('changes nothing if time in goal does not count', () => {
+    const config = { ...DEFAULT_GAME_CONFIG, countsGoalTime: false };
+
+    expect(benchPlannedKeeper(lineup, config).field).toEqual([SAM, AVA]);
   });
 });

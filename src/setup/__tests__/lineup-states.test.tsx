@@ -122,3 +122,24 @@ describe('a team with a keeper', () => {
     expect(findTeam('team-1').config.countsGoalTime).toBe(false);
   });
 });
+
+describe('a second-half keeper whose half in goal is a full share', () => {
+  beforeEach(async () => {
+    await launchToLineup({ playerCount: 9, hasKeeper: true });
+    await pressButton('Second-half keeper, Decide at half time');
+    await pressButton('Ava');
+  });
+
+  test('gets the same time as everyone else', async () => {
+    await pressButton('Build plan');
+
+    expect(screen.getByLabelText(/^Everyone plays 20:00/)).toBeOnTheScreen();
+  });
+
+  test('can be moved back to the field, with a warning', async () => {
+    await pressButton(/^Ava, Bench/);
+    await pressButton(/^Move to field/);
+
+    expect(screen.getByText('Start Ava on the bench?')).toBeOnTheScreen();
+  });
+});

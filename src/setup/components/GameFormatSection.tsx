@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { formatPeriods } from '@/components/plan';
 import { ListCard, StepperRow } from '@/components/ui';
 import { getPeriodCount } from '@/game-state';
 import { SEC_PER_MINUTE } from '@/lib';
@@ -8,7 +9,6 @@ import { DEMO_SQUAD_SIZE_RANGE, getSport, setDemoSquadSize, type GameFormat } fr
 import { ConfigStepper, type SetupForm } from './ConfigStepper';
 import { FormatChips } from './FormatChips';
 import { SegmentedRow } from './SegmentedRow';
-import { formatPeriods } from '../config/config-text';
 
 const BREAK_OPTIONS = [
   { value: 'none', label: 'None' },

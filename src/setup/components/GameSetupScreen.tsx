@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, FieldError, Screen, ScreenHeader } from '@/components/ui';
@@ -8,7 +8,6 @@ import { saveTeamConfig } from '@/team';
 
 import { hasConfigError } from '../config/config-errors';
 import { useFieldValidity } from '../config/use-field-validity';
-import { discardExpiredDrafts } from '../draft-store';
 import { fitField } from '../lineup/lineup';
 import { useGameDraft, type GameDraft } from '../use-game-draft';
 import { DraftLoadingScreen } from './DraftLoadingScreen';
@@ -57,7 +56,5 @@ function GameSetupForm({ draft }: { draft: GameDraft }): ReactElement {
 
 export function GameSetupScreen({ route }: ScreenProps<'GameSetup'>): ReactElement {
   const draft = useGameDraft(route.params.teamId);
-  // This screen is mounted whenever a game is set up, also when the user starts at Lineup.
-  useLayoutEffect(discardExpiredDrafts, []);
   return draft ? <GameSetupForm draft={draft} /> : <DraftLoadingScreen title={TITLE} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
-import { checkNewGame, getSport } from '@/team';
+import { checkNewGame } from '@/team';
 
 import { preventsRotations } from '../config/config-errors';
 import { findLineupError } from '../lineup/issues';
@@ -18,7 +18,7 @@ type Props = {
 };
 
 export function LineupFooter({ draft, onOpenSheet, onOpenSetup }: Props): ReactElement {
-  const { team, config, lineup, setLineup } = draft;
+  const { team, config, lineup } = draft;
   const navigation = useAppNavigation();
   const runGuarded = useLimitGuard();
   // Game setup saves every edit, and a returning coach skips that screen.
@@ -41,12 +41,7 @@ export function LineupFooter({ draft, onOpenSheet, onOpenSetup }: Props): ReactE
           action={{ label: 'Open', onPress: onOpenSetup }}
         />
       ) : (
-        <LineupNotice
-          lineup={lineup}
-          hasKeeper={getSport(team.sport).hasKeeper}
-          onChange={setLineup}
-          onOpenSheet={onOpenSheet}
-        />
+        <LineupNotice draft={draft} onOpenSheet={onOpenSheet} />
       )}
       <Button
         label="Build plan"

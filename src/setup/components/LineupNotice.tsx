@@ -2,7 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Notice } from '@/components/ui';
 import { formatCount } from '@/lib';
+import { getSport } from '@/team';
 
+import { useIsDraftStale } from '../draft-store';
 import {
   findLineupError,
   findLineupWarning,
@@ -10,13 +12,12 @@ import {
   type LineupError,
   type LineupWarning,
 } from '../lineup/issues';
-import { setNonRotating } from '../lineup/keepers';
-import { fitField, type StartingLineup } from '../lineup/lineup';
+import { benchPlannedKeeper, setNonRotating } from '../lineup/keepers';
+import { fitField } from '../lineup/lineup';
+import type { GameDraft } from '../use-game-draft';
 
 type Props = {
-  lineup: StartingLineup;
-  hasKeeper: boolean;
-  onChange: (lineup: StartingLineup) => void;
+  draft: GameDraft;
   onOpenSheet: (type: 'attendance' | 'keeper') => void;
 };
 
@@ -24,7 +25,7 @@ type NoticeContent = Pick<ComponentProps<typeof Notice>, 'title' | 'message' | '
 
 function describeError(
   error: LineupError,
-  { lineup, onChange, onOpenSheet }: Props,
+  { draft: { lineup, setLineup }, onOpenSheet }: Props,
 ): NoticeContent {
   const attendanceAction = { label: 'Choose', onPress: () => onOpenSheet('attendance') };
   switch (error.type) {
@@ -44,7 +45,7 @@ function describeError(
       return {
         title: 'The field isn’t full',
         message: `Move ${formatCount(error.vacancyCount, 'player')} up from the bench.`,
-        action: { label: 'Fill it', onPress: () => onChange(fitField(lineup)) },
+        action: { label: 'Fill it', onPress: () => setLineup(fitField(lineup)) },
       };
     case 'noRotatingFieldPlayer':
       return {
@@ -56,7 +57,7 @@ function describeError(
 
 function describeWarning(
   warning: LineupWarning,
-  { lineup, onChange, onOpenSheet }: Props,
+  { draft: { lineup, config, setLineup }, onOpenSheet }: Props,
 ): NoticeContent {
   switch (warning.type) {
     case 'nonRotatingOnBench':
@@ -65,8 +66,14 @@ function describeWarning(
         message: 'A locked player stays on the bench.',
         action: {
           label: 'Unlock',
-          onPress: () => onChange(fitField(setNonRotating(lineup, warning.player.id, false))),
+          onPress: () => setLineup(fitField(setNonRotating(lineup, warning.player.id, false))),
         },
+      };
+    case 'plannedKeeperOnField':
+      return {
+        title: `Start ${warning.player.name} on the bench?`,
+        message: 'A half in goal is already a full share.',
+        action: { label: 'Swap', onPress: () => setLineup(benchPlannedKeeper(lineup, config)) },
       };
     case 'playingShort':
       return {
@@ -82,12 +89,35 @@ function describeWarning(
   }
 }
 
+function describeStaleAttendance({ draft, onOpenSheet }: Props): NoticeContent {
+  const names = draft.lineup.unavailable.map(({ name }) => name);
+  const subject = names.length === 1 ? `Is ${names[0]}` : `Are ${names.length} players`;
+
+  function checkAttendance(): void {
+    // Saving the lineup renews the draft, which dismisses this notice.
+    draft.setLineup(draft.lineup);
+    onOpenSheet('attendance');
+  }
+
+  return {
+    title: `${subject} still away?`,
+    message: 'You set this lineup a while ago.',
+    action: { label: 'Check', onPress: checkAttendance },
+  };
+}
+
 /** The most serious issue of the lineup, with its remedy. */
 export function LineupNotice(props: Props): ReactElement | null {
-  const error = findLineupError(props.lineup);
+  const { team, config, lineup } = props.draft;
+  const isAttendanceStale = useIsDraftStale(team.id) && lineup.unavailable.length > 0;
+
+  const error = findLineupError(lineup);
   if (error) return <Notice tone="danger" {...describeError(error, props)} />;
 
-  const warning = findLineupWarning(props.lineup);
-  if (!warning || (warning.type === 'keeperUnavailable' && !props.hasKeeper)) return null;
+  if (isAttendanceStale) return <Notice tone="warning" {...describeStaleAttendance(props)} />;
+
+  const warning = findLineupWarning(lineup, config);
+  if (!warning) return null;
+  if (warning.type === 'keeperUnavailable' && !getSport(team.sport).hasKeeper) return null;
   return <Notice tone="warning" {...describeWarning(warning, props)} />;
 }

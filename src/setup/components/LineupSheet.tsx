@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { showToast } from '@/components/ui';
 import { getStartingReason } from '@/history';
 import { getActivePlayers, getSport } from '@/team';
 
+import { benchPlannedKeeper, findKeeperToBench } from '../lineup/keepers';
 import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
 import type { GameDraft } from '../use-game-draft';
 import { AttendanceSheet } from './AttendanceSheet';
@@ -15,11 +17,22 @@ export type LineupSheetState =
 type Props = { sheet: LineupSheetState; draft: GameDraft; onClose: () => void };
 
 export function LineupSheet({ sheet, draft, onClose }: Props): ReactElement {
-  const { team, season, lineup, setLineup } = draft;
+  const { team, season, config, lineup, setLineup } = draft;
 
   function submitLineup(nextLineup: StartingLineup): void {
     setLineup(nextLineup);
     onClose();
+  }
+
+  function submitKeeperChoice(nextLineup: StartingLineup): void {
+    submitLineup(benchPlannedKeeper(nextLineup, config));
+    const benchedPlayer = findKeeperToBench(nextLineup, config);
+    if (!benchedPlayer) return;
+    showToast({
+      tone: 'info',
+      title: `${benchedPlayer.name} starts on the bench`,
+      message: 'A half in goal is already a full share.',
+    });
   }
 
   switch (sheet.type) {
@@ -38,7 +51,7 @@ export function LineupSheet({ sheet, draft, onClose }: Props): ReactElement {
         <KeeperChoiceSheet
           keeperRole={sheet.type}
           lineup={lineup}
-          onSubmit={submitLineup}
+          onSubmit={submitKeeperChoice}
           onClose={onClose}
         />
       );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatPeriods } from '@/components/plan';
 import { AppText, Icon, type IconName } from '@/components/ui';
 
-import { formatPeriods } from '../config/config-text';
 import { formatAttendance } from '../lineup/labels';
 import type { GameDraft } from '../use-game-draft';
 

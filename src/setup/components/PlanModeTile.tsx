@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { PlanDescription } from '@/components/plan';
 import { AppText, Icon } from '@/components/ui';
 import { formatCount, formatDuration } from '@/lib';
 
 import { LABEL_BY_PLAN_MODE, type PlanModeType } from '../config/plan-modes';
-import type { PlanDescription } from '../config/use-plan-previews';
 
 /** Shown in place of the figures while a mode has no plan. */
 const HINT_BY_PLAN_MODE: Record<PlanModeType, string[]> = {
-  equal: ['Regular subs', 'Same minutes'],
+  equal: ['Regular subs', 'Shared minutes'],
   custom: ['Your own timing', 'Your own numbers'],
-  fewestRotations: ['Longer stints', 'Same minutes'],
+  fewestRotations: ['Longer stints', 'Shared minutes'],
   breaksOnly: ['No rolling subs', 'Needs a break'],
 };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { PlanDescription } from '@/components/plan';
 import { Notice } from '@/components/ui';
 import type { GameConfig } from '@/game-state';
 
 import { isMissingBreaks } from '../config/config-errors';
-import type { PlanDescription } from '../config/use-plan-previews';
 import { MAX_AVAILABLE_PLAYERS, type LineupError } from '../lineup/issues';
 
 const REMEDY_BY_LINEUP_ERROR: Record<LineupError['type'], string> = {

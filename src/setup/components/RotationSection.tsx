@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { PlanDescription } from '@/components/plan';
 import { ListCard, SectionHeader } from '@/components/ui';
 import { formatCount } from '@/lib';
 
@@ -11,7 +12,7 @@ import {
   isMissingBreaks,
 } from '../config/config-errors';
 import { PLAN_MODES, type PlanModeType } from '../config/plan-modes';
-import { usePlanPreviews, type PlanDescription } from '../config/use-plan-previews';
+import { usePlanPreviews } from '../config/use-plan-previews';
 import { createGameInput } from '../game-input';
 import { ConfigStepper, type SetupForm } from './ConfigStepper';
 import { PlanModeTile } from './PlanModeTile';
@@ -47,10 +48,8 @@ export function RotationSection({ form, lineup }: Props): ReactElement {
 
   function selectMode(planMode: PlanModeType): void {
     // The planner clamps subsPerRotation too, so the tile has shown the result of this value.
-    updateConfig({
-      planMode,
-      subsPerRotation: clampSubsPerRotation(config.subsPerRotation, lineup),
-    });
+    const subsPerRotation = clampSubsPerRotation(config.subsPerRotation, lineup);
+    updateConfig(planMode === 'custom' ? { planMode, subsPerRotation } : { planMode });
   }
 
   return (

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 
 import { AppText, Icon, TextButton } from '@/components/ui';
 
+import { benchPlannedKeeper } from '../lineup/keepers';
 import { applyRosterOrder } from '../lineup/roster-order';
 import type { GameDraft } from '../use-game-draft';
 
 type Props = { draft: GameDraft };
 
 /** Explains the proposed starters, or offers to return to them. */
-export function SeasonOrderNote({ draft: { lineup, roster, setLineup } }: Props): ReactElement {
-  const proposal = applyRosterOrder(lineup, roster);
+export function SeasonOrderNote({ draft }: Props): ReactElement {
+  const { config, lineup, roster, setLineup } = draft;
+  const proposal = benchPlannedKeeper(applyRosterOrder(lineup, roster), config);
   const followsProposal = proposal.field.every((player) => lineup.field.includes(player));
 
   return (

@@ -1,15 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { describePlan } from '@/components/plan';
+import { describePlan, type PlanDescription } from '@/components/plan';
 import { createGame, DEFAULT_GAME_CONFIG, type GameInput } from '@/game-state';
 
-import { getInputKey } from '../game-input';
 import { PLAN_MODES, type PlanModeType } from './plan-modes';
 
 const PLANNING_INTERVAL_MS = 50;
-
-export type PlanDescription = ReturnType<typeof describePlan>;
 
 type PlanPreviews = Partial<
   Record<PlanModeType, { inputKey: string; description: PlanDescription }>
@@ -32,7 +29,7 @@ export function usePlanPreviews(input: GameInput | undefined): PlanPreviews {
 
   const updatePreview = useEffectEvent((modeInput: GameInput) => {
     const { planMode } = modeInput.config;
-    const inputKey = getInputKey(modeInput);
+    const inputKey = JSON.stringify(modeInput);
     if (previews[planMode]?.inputKey === inputKey) return;
     const description = describePlan(createGame(modeInput));
     setPreviews((current) => ({ ...current, [planMode]: { inputKey, description } }));

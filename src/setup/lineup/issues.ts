@@ -1,4 +1,6 @@
-import { getKeeper } from './keepers';
+import type { GameConfig } from '@/game-state';
+
+import { findKeeperToBench, getKeeper } from './keepers';
 import { isRotating, listAvailablePlayers, type DraftPlayer, type StartingLineup } from './lineup';
 
 export const MAX_AVAILABLE_PLAYERS = 60;
@@ -13,6 +15,7 @@ export type LineupError =
 /** A plan can be built, but may not be what the user expects. */
 export type LineupWarning =
   | { type: 'nonRotatingOnBench'; player: DraftPlayer }
+  | { type: 'plannedKeeperOnField'; player: DraftPlayer }
   | { type: 'playingShort'; missingCount: number }
   | { type: 'keeperUnavailable'; player: DraftPlayer };
 
@@ -31,15 +34,20 @@ export function findLineupError(lineup: StartingLineup): LineupError | undefined
   return lineup.field.some(isRotating) ? undefined : { type: 'noRotatingFieldPlayer' };
 }
 
-export function findLineupWarning(lineup: StartingLineup): LineupWarning | undefined {
+export function findLineupWarning(
+  lineup: StartingLineup,
+  config: GameConfig,
+): LineupWarning | undefined {
   const benchedKeeper = lineup.bench.find((player) => player.nonRotating);
   if (benchedKeeper) return { type: 'nonRotatingOnBench', player: benchedKeeper };
+
+  const plannedKeeper = findKeeperToBench(lineup, config);
+  if (plannedKeeper) return { type: 'plannedKeeperOnField', player: plannedKeeper };
 
   const missingCount = lineup.onFieldCount - lineup.field.length;
   if (missingCount > 0) return { type: 'playingShort', missingCount };
 
   const absentKeeper = lineup.unavailable.find((player) => player.nonRotating);
-  if (absentKeeper && !getKeeper(lineup))
-    return { type: 'keeperUnavailable', player: absentKeeper };
-  return undefined;
+  if (!absentKeeper || getKeeper(lineup)) return undefined;
+  return { type: 'keeperUnavailable', player: absentKeeper };
 }

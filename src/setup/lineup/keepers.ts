@@ -1,9 +1,13 @@
+import type { GameConfig } from '@/game-state';
+import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
+
 import {
   fitField,
   insertPlayer,
   isRotating,
   listAvailablePlayers,
   mapPlayers,
+  swapPlayers,
   type DraftPlayer,
   type StartingLineup,
 } from './lineup';
@@ -54,4 +58,33 @@ export function setPlannedKeeper(lineup: StartingLineup, player: DraftPlayer): S
 
 export function clearPlannedKeeper(lineup: StartingLineup): StartingLineup {
   return { ...lineup, plannedKeeperId: undefined };
+}
+
+/** Returns each player's equal share of the game if the two keepers share the goal. */
+function getEqualShareSec(lineup: StartingLineup, lengthSec: number): number {
+  const slotCount = lineup.field.filter(isRotating).length + 1;
+  const playerCount = listAvailablePlayers(lineup).filter(isRotating).length + 1;
+  return (lengthSec * slotCount) / playerCount;
+}
+
+/**
+ * Returns the second-half keeper if they start on the field although their half in goal is a
+ * full share. The plan would have to take them off after a minute.
+ */
+export function findKeeperToBench(
+  lineup: StartingLineup,
+  { lengthSec, countsGoalTime }: GameConfig,
+): DraftPlayer | undefined {
+  const plannedKeeper = getPlannedKeeper(lineup);
+  if (!plannedKeeper || !countsGoalTime || !lineup.field.includes(plannedKeeper)) return undefined;
+
+  const outfieldSec = getEqualShareSec(lineup, lengthSec) - lengthSec / 2;
+  return outfieldSec < MAX_EVEN_SPREAD_SEC ? plannedKeeper : undefined;
+}
+
+/** Swaps the result of findKeeperToBench, if any, with the first rotating bench player. */
+export function benchPlannedKeeper(lineup: StartingLineup, config: GameConfig): StartingLineup {
+  const plannedKeeper = findKeeperToBench(lineup, config);
+  const replacement = lineup.bench.find(isRotating);
+  return plannedKeeper && replacement ? swapPlayers(lineup, plannedKeeper, replacement) : lineup;
 }
