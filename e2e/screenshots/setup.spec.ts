@@ -108,6 +108,18 @@ test('lineup with the keeper on the bench', async ({ app }) => {
   await app.captureScreen('lineup-keeper-on-bench', 'Sam isn’t in the plan');
 });
 
+test('lineup with a second-half keeper whose half in goal is a full share', async ({ app }) => {
+  await openLineup(app, { playerCount: 9, hasKeeper: true });
+  await app.pressButton(/^Second-half keeper/);
+  await app.pressButton('Ava');
+  await app.captureScreen('lineup-keeper-benched', 'Ava starts on the bench');
+
+  await app.pressButton(/^Ava, Bench/);
+  await app.pressButton(/^Move to field/);
+  await app.advanceTime(10);
+  await app.captureScreen('lineup-keeper-full-share', 'Start Ava on the bench?');
+});
+
 const LINEUP_STATES = [
   ['no-rotating-player', { hasKeeper: true, config: { onFieldCount: 1 } }, 'Nobody on the field'],
   ['playing-short', { playerCount: 4 }, '1 player short'],

@@ -1,4 +1,4 @@
-export { GameSetupScreen } from './components/GameSetupScreen';
-export { LineupScreen } from './components/LineupScreen';
-export { PlanScreen } from './components/PlanScreen';
+export { GameSetupScreen } from './components/game-setup/GameSetupScreen';
+export { LineupScreen } from './components/lineup/LineupScreen';
+export { PlanScreen } from './components/plan/PlanScreen';
 export { useDraftStore } from './draft-store';

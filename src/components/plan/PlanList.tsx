@@ -4,18 +4,18 @@ import { FlatList } from 'react-native';
 import { getNextRotation, getOverdueRotations, type Game, type Rotation } from '@/game-state';
 
 import { CardSegment, CONTENT_COLUMN_CLASS, ListRow } from '../ui';
-import { BreakRow } from './BreakRow';
+import { BreakRow } from './timeline/BreakRow';
 import { PlanChart } from './PlanChart';
 import { PlanListHeader, type PlanTab } from './PlanListHeader';
-import type { RotationTiming } from './rotation-status';
-import { RotationRow } from './RotationRow';
+import type { RotationTiming } from './timeline/rotation-status';
+import { RotationRow } from './timeline/RotationRow';
 import {
   collapseEarlierRotations,
   createTimeline,
   type CollapsedItem,
   type TimelineItem,
-} from './timeline';
-import { usePairLayout, type PairLayout } from './use-pair-layout';
+} from './timeline/timeline';
+import { usePairLayout, type PairLayout } from './timeline/use-pair-layout';
 
 /** About one screen of rows. A longer timeline gets a tab that leads straight to the chart. */
 const ROWS_PER_SCREEN: Record<PairLayout, number> = { columns: 10, lines: 6, table: 3 };

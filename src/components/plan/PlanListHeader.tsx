@@ -35,8 +35,11 @@ function TimelineHeader({ game, onReset }: Pick<Props, 'game' | 'onReset'>): Rea
       <SectionHeader title={title} action={{ label: 'Reset to automatic', onPress: onReset }} />
     );
   }
-  const isEditable = getPlannedRotations(game).length > 0;
-  return <SectionHeader title={title} detail={isEditable ? 'Tap to edit' : 'None left'} />;
+  if (getPlannedRotations(game).length === 0) {
+    return <SectionHeader title={title} detail="None left" />;
+  }
+  const detail = game.config.countDown ? 'Time left · Tap to edit' : 'Tap to edit';
+  return <SectionHeader title={title} detail={detail} />;
 }
 
 export function PlanListHeader({ game, nowMs, tab, onTabChange, onReset }: Props): ReactElement {

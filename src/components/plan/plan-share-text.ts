@@ -12,8 +12,8 @@ import { formatPair } from '../player-names';
 import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
 import { describePlan, type PlanDescription } from './plan-description';
-import { formatPeriods, hasPeriodInTime } from './rotation-text';
-import { getRemainingTimeline, type TimelineItem } from './timeline';
+import { formatPeriods, hasPeriodInTime } from './period-text';
+import { getRemainingTimeline, type TimelineItem } from './timeline/timeline';
 
 function formatTitle({ teamName, state, config }: Game, description: PlanDescription): string[] {
   if (state !== 'ready') return [`${teamName} · Rest of the game`];

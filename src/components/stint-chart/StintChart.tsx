@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatDuration } from '@/lib';
 
 import { estimateMaxNameWidth } from '../player-names';
 import { Card } from '../ui';
+import { useContentDimensions } from '../use-content-dimensions';
 import { ChartAxis } from './ChartAxis';
 import { ChartLegend } from './ChartLegend';
 import { InlineChartRow, StackedChartRow, type ColumnWidths } from './ChartRows';
@@ -41,7 +42,7 @@ type Props = {
 
 /** One bar per player that shows when they are on the field. */
 export function StintChart({ rows, periodEndTimesSec, periodCount }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useContentDimensions();
   const lengthSec = Math.max(...periodEndTimesSec);
   const columnWidths = getColumnWidths(rows, fontScale);
   const valuesWidth = columnWidths.total + columnWidths.badge;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatGameDate } from '@/components/summary';
-import { AppText, Icon, Scoreboard, Shirt } from '@/components/ui';
+import { AppText, Icon, Scoreboard, Shirt, useAnnouncement } from '@/components/ui';
 import type { GameSummary } from '@/game-state';
 import { formatCount } from '@/lib';
 
@@ -36,6 +36,7 @@ export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElemen
     selectedTotals ?? squad.find(({ deviationSec }) => getStanding(deviationSec) === 'behind');
   const lineTotals = headlineTotals ?? squad[0];
   const headline = headlineTotals ? formatPlayerHeadline(headlineTotals) : 'Nobody is behind';
+  useAnnouncement(selectedTotals && headline);
 
   return (
     <Scoreboard className="mt-2 rounded-card pb-3 pl-2 pr-4 pt-3.5">
@@ -46,7 +47,6 @@ export function SeasonHero({ games, squad, selectedTotals }: Props): ReactElemen
           </AppText>
           <AppText
             role="heading"
-            aria-live="polite"
             variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'heading' : 'title'}
             color="on-scoreboard"
           >

@@ -7,7 +7,7 @@ import {
   isRotating,
   listAvailablePlayers,
   mapPlayers,
-  swapPlayers,
+  moveToPosition,
   type DraftPlayer,
   type StartingLineup,
 } from './lineup';
@@ -82,9 +82,8 @@ export function findKeeperToBench(
   return outfieldSec < MAX_EVEN_SPREAD_SEC ? plannedKeeper : undefined;
 }
 
-/** Swaps the result of findKeeperToBench, if any, with the first rotating bench player. */
+/** Moves the result of findKeeperToBench, if any, to the end of the bench and fills the field. */
 export function benchPlannedKeeper(lineup: StartingLineup, config: GameConfig): StartingLineup {
   const plannedKeeper = findKeeperToBench(lineup, config);
-  const replacement = lineup.bench.find(isRotating);
-  return plannedKeeper && replacement ? swapPlayers(lineup, plannedKeeper, replacement) : lineup;
+  return plannedKeeper ? fitField(moveToPosition(lineup, plannedKeeper, 'bench')) : lineup;
 }

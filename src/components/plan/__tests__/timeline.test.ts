@@ -1,6 +1,6 @@
 import { createPausedGame, createReadyGame } from '@tests/support/game-builders';
 
-import { collapseEarlierRotations, createTimeline } from '../timeline';
+import { collapseEarlierRotations, createTimeline } from '../timeline/timeline';
 
 function getEntries(items) {
   return items.map((item) => item.label ?? item.atSec ?? `${item.rotationCount} collapsed`);

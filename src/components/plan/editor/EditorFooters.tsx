@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Game } from '@/game-state';
 
-import { AppText, Button, FieldError, Icon } from '../../ui';
+import { AppText, Button, FieldError, Icon, useAnnouncement } from '../../ui';
 import { getBalanceNotice } from '../balance-notice';
 import { describePlan } from '../plan-description';
 import type { DraftResult } from './rotation-draft';
@@ -14,17 +14,13 @@ const ResultLine = memo(function ResultLine({ game, nowMs }: ResultLineProps): R
   const description = describePlan(game, nowMs);
   const notice = description.balance.isEven ? undefined : getBalanceNotice(game, description);
   const color = notice ? 'warning' : 'success';
+  const text = notice ? `${notice.title}. ${notice.message}` : description.resultText;
+  useAnnouncement(text);
   return (
     <View className="flex-row gap-1.5">
       <Icon name={notice ? 'alert-circle' : 'checkmark-circle'} size={17} color={color} />
-      <AppText
-        aria-live="polite"
-        variant="captionStrong"
-        color={color}
-        numberOfLines={2}
-        className="flex-1"
-      >
-        {notice ? `${notice.title}. ${notice.message}` : description.resultText}
+      <AppText variant="captionStrong" color={color} numberOfLines={2} className="flex-1">
+        {text}
       </AppText>
     </View>
   );
@@ -48,14 +44,17 @@ export function SaveFooter({ preview, nowMs, isTimeValid, onSave }: SaveFooterPr
   );
 }
 
+const DISCARD_QUESTION = 'Discard your changes?';
+
 type DiscardFooterProps = { onDiscard: () => void; onCancel: () => void };
 
 /** Asks in the footer and not in another sheet, so that text typed in the form stays mounted. */
 export function DiscardFooter({ onDiscard, onCancel }: DiscardFooterProps): ReactElement {
+  useAnnouncement(DISCARD_QUESTION);
   return (
     <>
-      <AppText role="alert" aria-live="polite" variant="strong" className="text-center">
-        Discard your changes?
+      <AppText role="alert" variant="strong" className="text-center">
+        {DISCARD_QUESTION}
       </AppText>
       <View className="flex-row gap-2.5">
         <Button label="Keep editing" variant="secondary" onPress={onCancel} className="flex-1" />

@@ -51,17 +51,14 @@ export function RotationEditor({ game, rotation, onSave, onClose }: Props): Reac
 
   if (step.type === 'picker') {
     return (
-      <>
-        <SlotPickerSheet
-          game={previewGame}
-          nowMs={previewMs}
-          draft={draft}
-          slot={step.slot}
-          onSelect={(player) => selectPlayer(step.slot, player)}
-          onClose={showForm}
-        />
-        <TouchBlocker key="picker" />
-      </>
+      <SlotPickerSheet
+        game={previewGame}
+        nowMs={previewMs}
+        draft={draft}
+        slot={step.slot}
+        onSelect={(player) => selectPlayer(step.slot, player)}
+        onClose={showForm}
+      />
     );
   }
 

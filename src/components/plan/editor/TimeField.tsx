@@ -5,7 +5,7 @@ import type { ClockReading, Game } from '@/game-state';
 
 import { Card, SegmentedControl, StepperRow } from '../../ui';
 import { getMaxClockSec, getPeriodOptions } from '../clock-entry';
-import { hasPeriodInTime } from '../rotation-text';
+import { hasPeriodInTime } from '../period-text';
 
 const TIME_STEP_SEC = 15;
 

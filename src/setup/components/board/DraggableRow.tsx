@@ -6,9 +6,9 @@ import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-
 import { Icon } from '@/components/ui';
 import { useThemeColors } from '@/theme';
 
-import { LAYOUT_TIMING, ROW_HEIGHT } from '../drag/board-layout';
-import { createDragGesture, type DragContext } from '../drag/drag-gesture';
-import type { LineupSlot } from '../lineup/lineup';
+import { LAYOUT_TIMING, ROW_HEIGHT } from '../../drag/board-layout';
+import { createDragGesture, type DragContext } from '../../drag/drag-gesture';
+import type { LineupSlot } from '../../lineup/lineup';
 
 export const LONG_PRESS_MS = 300;
 const LIFT_SCALE = 1.03;

@@ -9,9 +9,9 @@ import {
   getPlannedKeeper,
   setKeeper,
   setPlannedKeeper,
-} from '../lineup/keepers';
-import { getShirtVariant } from '../lineup/labels';
-import { getSlot, listAvailablePlayers, type StartingLineup } from '../lineup/lineup';
+} from '../../lineup/keepers';
+import { getShirtVariant } from '../../lineup/labels';
+import { getSlot, listAvailablePlayers, type StartingLineup } from '../../lineup/lineup';
 
 const CHOICE_BY_ROLE = {
   keeper: {

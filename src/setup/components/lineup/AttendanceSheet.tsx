@@ -5,9 +5,9 @@ import { estimateMaxNameWidth } from '@/components/player-names';
 import { Button, Sheet } from '@/components/ui';
 
 import { AttendanceTile } from './AttendanceTile';
-import { applyAttendance } from '../lineup/attendance';
-import { formatAttendance } from '../lineup/labels';
-import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
+import { applyAttendance } from '../../lineup/attendance';
+import { formatAttendance } from '../../lineup/labels';
+import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
 
 const NAME_FONT_SIZE = 15;
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { getRotationPairs, type Game, type GamePlayer, type Rotation } from '@/game-state';
 
-import { AppText } from '../ui';
-import { SideLabel, SIDES, STYLE_BY_SIDE } from './SideLabel';
+import { AppText } from '../../ui';
+import { SideLabel, SIDES, STYLE_BY_SIDE } from '../SideLabel';
 import { getMaxPairCount } from './use-pair-layout';
 
 type PlayerNameProps = { player: GamePlayer; status: Rotation['status']; canWrap?: boolean };

@@ -4,9 +4,9 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { AppText, SectionHeader } from '@/components/ui';
 
-import { HEADER_HEIGHT, LAYOUT_TIMING, type SectionFrame } from '../drag/board-layout';
-import { TITLE_BY_POSITION } from '../lineup/labels';
-import type { Position } from '../lineup/lineup';
+import { HEADER_HEIGHT, LAYOUT_TIMING, type SectionFrame } from '../../drag/board-layout';
+import { TITLE_BY_POSITION } from '../../lineup/labels';
+import type { Position } from '../../lineup/lineup';
 
 const EMPTY_TEXT_BY_POSITION: Record<Position, string> = {
   field: 'Drag your starting players here',

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText, Icon, TextButton } from '@/components/ui';
 
-import { benchPlannedKeeper } from '../lineup/keepers';
-import { applyRosterOrder } from '../lineup/roster-order';
-import type { GameDraft } from '../use-game-draft';
+import { benchPlannedKeeper } from '../../lineup/keepers';
+import { applyRosterOrder } from '../../lineup/roster-order';
+import type { GameDraft } from '../../use-game-draft';
 
 type Props = { draft: GameDraft };
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, Icon, Shirt } from '@/components/ui';
 
-import type { DraftPlayer } from '../lineup/lineup';
+import type { DraftPlayer } from '../../lineup/lineup';
 
 type Props = { player: DraftPlayer; isPresent: boolean; isFullWidth: boolean; onPress: () => void };
 

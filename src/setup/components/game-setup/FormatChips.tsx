@@ -4,7 +4,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '@/components/ui';
 import type { GameFormat } from '@/team';
 
-import { getFormatLabel } from '../config/config-text';
+import { getFormatLabel } from '../../config/config-text';
 
 /** A chip at this distance from the left edge is fully visible on the narrowest phone. */
 const MAX_SELECTED_CHIP_X = 220;

@@ -4,13 +4,13 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import type { ScreenProps } from '@/navigation';
 import { getSport } from '@/team';
 
-import { getKeeper } from '../lineup/keepers';
-import type { DraftPlayer } from '../lineup/lineup';
-import { useGameDraft } from '../use-game-draft';
-import { DraftLoadingScreen } from './DraftLoadingScreen';
+import { getKeeper } from '../../lineup/keepers';
+import type { DraftPlayer } from '../../lineup/lineup';
+import { useGameDraft } from '../../use-game-draft';
+import { DraftLoadingScreen } from '../DraftLoadingScreen';
 import { KeeperCard } from './KeeperCard';
 import { LineupFooter } from './LineupFooter';
-import { LineupList } from './LineupList';
+import { LineupList } from '../board/LineupList';
 import { LineupSheet, type LineupSheetState } from './LineupSheet';
 import { LineupShortcuts } from './LineupShortcuts';
 import { SeasonOrderNote } from './SeasonOrderNote';

@@ -4,10 +4,10 @@ import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import { AppText, Divider, Pill, Shirt } from '@/components/ui';
 
 import { DraggableRow, LONG_PRESS_MS } from './DraggableRow';
-import type { DragContext } from '../drag/drag-gesture';
-import { getMoveActions } from '../lineup/accessibility-actions';
-import { getShirtVariant, TITLE_BY_POSITION } from '../lineup/labels';
-import type { DraftPlayer, LineupSlot, Position } from '../lineup/lineup';
+import type { DragContext } from '../../drag/drag-gesture';
+import { getMoveActions } from '../../lineup/accessibility-actions';
+import { getShirtVariant, TITLE_BY_POSITION } from '../../lineup/labels';
+import type { DraftPlayer, LineupSlot, Position } from '../../lineup/lineup';
 
 type Badge = ComponentProps<typeof Pill>;
 
@@ -35,8 +35,8 @@ type Props = LineupSlot & {
 function getBadge(props: Props): Badge | undefined {
   const { player, position, resultingPosition, isLifted, isPlannedKeeper } = props;
   const isOnField = resultingPosition === 'field';
-  if (resultingPosition !== position && !isLifted)
-    return isOnField ? BADGES.toField : BADGES.toBench;
+  const isDisplaced = resultingPosition !== position && !isLifted;
+  if (isDisplaced) return isOnField ? BADGES.toField : BADGES.toBench;
   if (player.nonRotating) return isOnField ? BADGES.staysOn : BADGES.notInPlan;
   return isPlannedKeeper ? BADGES.plannedKeeper : undefined;
 }

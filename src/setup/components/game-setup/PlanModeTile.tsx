@@ -5,7 +5,7 @@ import type { PlanDescription } from '@/components/plan';
 import { AppText, Icon } from '@/components/ui';
 import { formatCount, formatDuration } from '@/lib';
 
-import { LABEL_BY_PLAN_MODE, type PlanModeType } from '../config/plan-modes';
+import { LABEL_BY_PLAN_MODE, type PlanModeType } from '../../config/plan-modes';
 
 /** Shown in place of the figures while a mode has no plan. */
 const HINT_BY_PLAN_MODE: Record<PlanModeType, string[]> = {

@@ -5,10 +5,10 @@ import { useAppNavigation } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 import { checkNewGame } from '@/team';
 
-import { preventsRotations } from '../config/config-errors';
-import { findLineupError } from '../lineup/issues';
-import { listAvailablePlayers } from '../lineup/lineup';
-import type { GameDraft } from '../use-game-draft';
+import { preventsRotations } from '../../config/config-errors';
+import { findLineupError } from '../../lineup/issues';
+import { listAvailablePlayers } from '../../lineup/lineup';
+import type { GameDraft } from '../../use-game-draft';
 import { LineupNotice } from './LineupNotice';
 
 type Props = {

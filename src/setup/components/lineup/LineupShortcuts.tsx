@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { formatPeriods } from '@/components/plan';
 import { AppText, Icon, type IconName } from '@/components/ui';
 
-import { formatAttendance } from '../lineup/labels';
-import type { GameDraft } from '../use-game-draft';
+import { formatAttendance } from '../../lineup/labels';
+import type { GameDraft } from '../../use-game-draft';
 
 type ShortcutProps = { icon: IconName; title: string; detail: string; onPress: () => void };
 

@@ -9,8 +9,8 @@ import Animated, {
 import { CONTENT_COLUMN_CLASS } from '@/components/ui';
 
 import { LineupBoard } from './LineupBoard';
-import { BOARD_BOTTOM_MARGIN } from '../drag/drag-gesture';
-import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
+import { BOARD_BOTTOM_MARGIN } from '../../drag/drag-gesture';
+import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
 
 type Props = {
   lineup: StartingLineup;

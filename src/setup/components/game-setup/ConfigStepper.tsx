@@ -3,8 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StepperRow } from '@/components/ui';
 import { GAME_CONFIG_RANGES } from '@/game-state';
 
-import type { NumberFieldName, SetFieldValidity } from '../config/use-field-validity';
-import type { GameDraft } from '../use-game-draft';
+import type { NumberFieldName, SetFieldValidity } from '../../config/use-field-validity';
+import type { GameDraft } from '../../use-game-draft';
 
 export type SetupForm = { draft: GameDraft; setFieldValidity: SetFieldValidity };
 

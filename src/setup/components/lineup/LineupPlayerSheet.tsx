@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ListCard, ListRow, PlayerPicker, SectionHeader, Sheet, Shirt } from '@/components/ui';
 
-import { getShirtVariant } from '../lineup/labels';
+import { getShirtVariant } from '../../lineup/labels';
 import {
   getSlot,
   isRotating,
@@ -11,8 +11,8 @@ import {
   type DraftPlayer,
   type Position,
   type StartingLineup,
-} from '../lineup/lineup';
-import { getPlayerActions } from '../lineup/player-actions';
+} from '../../lineup/lineup';
+import { getPlayerActions } from '../../lineup/player-actions';
 
 const STATUS_BY_POSITION: Record<Position, string> = {
   field: 'Starts on the field',

@@ -4,8 +4,8 @@ import type { PlanDescription } from '@/components/plan';
 import { Notice } from '@/components/ui';
 import type { GameConfig } from '@/game-state';
 
-import { isMissingBreaks } from '../config/config-errors';
-import { MAX_AVAILABLE_PLAYERS, type LineupError } from '../lineup/issues';
+import { isMissingBreaks } from '../../config/config-errors';
+import { MAX_AVAILABLE_PLAYERS, type LineupError } from '../../lineup/issues';
 
 const REMEDY_BY_LINEUP_ERROR: Record<LineupError['type'], string> = {
   nobodyAvailable: 'Choose who is here in the next step.',

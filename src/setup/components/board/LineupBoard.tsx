@@ -3,13 +3,13 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { LineupRow } from './LineupRow';
 import { LineupSection } from './LineupSection';
-import { getBoardLayout, getRowCounts, getSlotTop } from '../drag/board-layout';
-import type { BoardViewport } from '../drag/drag-gesture';
-import { getDragPreview } from '../drag/drag-preview';
-import { useLineupDrag } from '../drag/use-lineup-drag';
-import { useRenderWindow } from '../drag/use-render-window';
-import { getPlannedKeeper } from '../lineup/keepers';
-import { describeMove } from '../lineup/labels';
+import { getBoardLayout, getRowCounts, getSlotTop } from '../../drag/board-layout';
+import type { BoardViewport } from '../../drag/drag-gesture';
+import { getDragPreview } from '../../drag/drag-preview';
+import { useLineupDrag } from '../../drag/use-lineup-drag';
+import { useRenderWindow } from '../../drag/use-render-window';
+import { getPlannedKeeper } from '../../lineup/keepers';
+import { describeMove } from '../../lineup/labels';
 import {
   getSlot,
   movePlayer,
@@ -18,7 +18,7 @@ import {
   type LineupSlot,
   type Position,
   type StartingLineup,
-} from '../lineup/lineup';
+} from '../../lineup/lineup';
 
 type Props = {
   lineup: StartingLineup;

@@ -5,8 +5,8 @@ import { ListCard, ListRow, SectionHeader, Shirt, SwitchRow } from '@/components
 import type { GameConfig } from '@/game-state';
 
 import type { KeeperRole } from './KeeperChoiceSheet';
-import { getKeeper, getPlannedKeeper } from '../lineup/keepers';
-import type { DraftPlayer, StartingLineup } from '../lineup/lineup';
+import { getKeeper, getPlannedKeeper } from '../../lineup/keepers';
+import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
 
 type KeeperRowProps = {
   title: string;

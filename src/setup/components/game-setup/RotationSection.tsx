@@ -10,16 +10,16 @@ import {
   getPeriodError,
   getSubsPerRotationError,
   isMissingBreaks,
-} from '../config/config-errors';
-import { PLAN_MODES, type PlanModeType } from '../config/plan-modes';
-import { usePlanPreviews } from '../config/use-plan-previews';
-import { createGameInput } from '../game-input';
+} from '../../config/config-errors';
+import { PLAN_MODES, type PlanModeType } from '../../config/plan-modes';
+import { usePlanPreviews } from '../../config/use-plan-previews';
+import { createGameInput } from '../../game-input';
 import { ConfigStepper, type SetupForm } from './ConfigStepper';
 import { PlanModeTile } from './PlanModeTile';
 import { PlanPreviewNotice } from './PlanPreviewNotice';
-import { findLineupError } from '../lineup/issues';
-import { formatAttendance } from '../lineup/labels';
-import type { StartingLineup } from '../lineup/lineup';
+import { findLineupError } from '../../lineup/issues';
+import { formatAttendance } from '../../lineup/labels';
+import type { StartingLineup } from '../../lineup/lineup';
 
 const PERIOD_STEP_SEC = 30;
 const WARNING_STEP_SEC = 5;

@@ -1,27 +1,28 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Notice } from '@/components/ui';
+import { Notice, useAnnouncement } from '@/components/ui';
 import { formatCount } from '@/lib';
 import { getSport } from '@/team';
 
-import { useIsDraftStale } from '../draft-store';
+import { useIsDraftStale } from '../../draft-store';
 import {
   findLineupError,
   findLineupWarning,
   MAX_AVAILABLE_PLAYERS,
   type LineupError,
   type LineupWarning,
-} from '../lineup/issues';
-import { benchPlannedKeeper, setNonRotating } from '../lineup/keepers';
-import { fitField } from '../lineup/lineup';
-import type { GameDraft } from '../use-game-draft';
+} from '../../lineup/issues';
+import { benchPlannedKeeper, setNonRotating } from '../../lineup/keepers';
+import { fitField } from '../../lineup/lineup';
+import type { GameDraft } from '../../use-game-draft';
 
 type Props = {
   draft: GameDraft;
   onOpenSheet: (type: 'attendance' | 'keeper') => void;
 };
 
-type NoticeContent = Pick<ComponentProps<typeof Notice>, 'title' | 'message' | 'action'>;
+type NoticeProps = ComponentProps<typeof Notice>;
+type NoticeContent = Pick<NoticeProps, 'title' | 'message' | 'action'>;
 
 function describeError(
   error: LineupError,
@@ -106,18 +107,23 @@ function describeStaleAttendance({ draft, onOpenSheet }: Props): NoticeContent {
   };
 }
 
-/** The most serious issue of the lineup, with its remedy. */
-export function LineupNotice(props: Props): ReactElement | null {
+function findNotice(props: Props, isDraftStale: boolean): NoticeProps | undefined {
   const { team, config, lineup } = props.draft;
-  const isAttendanceStale = useIsDraftStale(team.id) && lineup.unavailable.length > 0;
-
   const error = findLineupError(lineup);
-  if (error) return <Notice tone="danger" {...describeError(error, props)} />;
+  if (error) return { tone: 'danger', ...describeError(error, props) };
 
-  if (isAttendanceStale) return <Notice tone="warning" {...describeStaleAttendance(props)} />;
+  if (isDraftStale && lineup.unavailable.length > 0) {
+    return { tone: 'warning', ...describeStaleAttendance(props) };
+  }
 
   const warning = findLineupWarning(lineup, config);
-  if (!warning) return null;
-  if (warning.type === 'keeperUnavailable' && !getSport(team.sport).hasKeeper) return null;
-  return <Notice tone="warning" {...describeWarning(warning, props)} />;
+  if (warning?.type === 'keeperUnavailable' && !getSport(team.sport).hasKeeper) return undefined;
+  return warning && { tone: 'warning', ...describeWarning(warning, props) };
+}
+
+/** The most serious issue of the lineup, with its remedy. */
+export function LineupNotice(props: Props): ReactElement | null {
+  const notice = findNotice(props, useIsDraftStale(props.draft.team.id));
+  useAnnouncement(notice?.title);
+  return notice ? <Notice {...notice} /> : null;
 }

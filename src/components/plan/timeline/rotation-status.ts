@@ -2,7 +2,7 @@ import { isRotationLate, type Rotation } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
-import type { IconName } from '../ui';
+import type { IconName } from '../../ui';
 
 /** A planned row's position relative to the clock. Before kick-off every row is 'later'. */
 export type RotationTiming = 'overdue' | 'next' | 'later';

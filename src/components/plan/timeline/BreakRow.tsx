@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Icon } from '../ui';
+import { AppText, Icon } from '../../ui';
 import type { BreakItem } from './timeline';
 
 type Props = { item: BreakItem };

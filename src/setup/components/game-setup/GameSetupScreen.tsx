@@ -6,11 +6,11 @@ import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 import { saveTeamConfig } from '@/team';
 
-import { hasConfigError } from '../config/config-errors';
-import { useFieldValidity } from '../config/use-field-validity';
-import { fitField } from '../lineup/lineup';
-import { useGameDraft, type GameDraft } from '../use-game-draft';
-import { DraftLoadingScreen } from './DraftLoadingScreen';
+import { hasConfigError } from '../../config/config-errors';
+import { useFieldValidity } from '../../config/use-field-validity';
+import { fitField } from '../../lineup/lineup';
+import { useGameDraft, type GameDraft } from '../../use-game-draft';
+import { DraftLoadingScreen } from '../DraftLoadingScreen';
 import { GameFormatSection } from './GameFormatSection';
 import { RotationSection } from './RotationSection';
 
