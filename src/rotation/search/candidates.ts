@@ -8,8 +8,8 @@ import { simulateSchedule } from '../simulation/simulation';
 const EXTRA_INTERVAL_COUNT = 4;
 
 /** More steps cost time in proportion and gain under 1 s of spread on average. */
-const MAX_STEP_COUNT = 8;
-const MIN_STEP = 0.5;
+const MAX_STEP_COUNT = 12;
+const MIN_STEP = 1 / 3;
 
 /**
  * earlyStart has its first rotation as soon as allowed. longStints gives up some evenness to
