@@ -36,7 +36,7 @@ export {
   stopFastForward,
 } from './clock/clock-transitions';
 
-//  transitions
+// Lineup transitions
 export { keepKeeper, swapKeeper } from './lineup/keeper';
 export {
   markPlayerAvailable,
@@ -59,7 +59,6 @@ export { getUndoDescription, undoLastAction } from './undo/undo';
 export { formatEditError } from './plan/edit-error-text';
 export { editRotation, replaceRotationPlayer, resetPlan } from './plan/plan-edit';
 export { getLineupBeforeRotation } from './plan/projection';
-export { hasManualRotations } from './plan/recalculation';
 
 // Clock selectors
 export {
@@ -91,7 +90,7 @@ export {
   isPlayOver,
 } from './clock/periods';
 
-//  and plan selectors
+// Lineup and plan selectors
 export { type GameChange, getGameChange } from './game-change';
 export { getKeeperCandidates, isKeeperChoiceDue } from './lineup/keeper';
 export {
@@ -111,6 +110,7 @@ export {
   getPlannedRotations,
   getRotationNumber,
   getRotationPairs,
+  hasManualRotations,
   isCatchUpNeeded,
   isRotationLate,
   type NextRotation,

@@ -28,11 +28,13 @@ function assertMode(mode: PlanMode): void {
 
 function assertPlayers(players: readonly PlanPlayer[]): void {
   const seenIds = new Set<string>();
-  for (const { id, playedSec, positionSinceSec = 0, tieBreakRank = 0 } of players) {
+  for (const player of players) {
+    const { id, playedSec, positionSinceSec = 0, lockedUntilSec = 0, tieBreakRank = 0 } = player;
     if (seenIds.has(id)) throw new RangeError(`players must have unique ids, received ${id} twice`);
     seenIds.add(id);
     assertFinite(`playedSec of player ${id}`, playedSec);
     assertFinite(`positionSinceSec of player ${id}`, positionSinceSec);
+    assertFinite(`lockedUntilSec of player ${id}`, lockedUntilSec);
     assertFinite(`tieBreakRank of player ${id}`, tieBreakRank);
   }
 }

@@ -5,7 +5,7 @@ export {
   MIN_CUSTOM_PERIOD_SEC,
   MIN_INTERVAL_SEC,
 } from './limits';
-export { getSpreadSec, projectPlayedSec } from './projection';
+export { getSpreadSec } from './projection';
 export { getTargetSecs } from './targets';
 export type {
   FixedRotation,

@@ -13,6 +13,8 @@ export type PlanPlayer = {
   playedSec: number;
   /** Game time at which the current stint or wait began. Defaults to 0. */
   positionSinceSec?: number;
+  /** Before this game time, the queue leaves the player where they are. Defaults to 0. */
+  lockedUntilSec?: number;
   /** A lower rank gets the longer share when the game cannot be split evenly. Defaults to 0. */
   tieBreakRank?: number;
 };
@@ -22,7 +24,8 @@ export type PlannedRotation = { dueSec: number; offIds: string[]; onIds: string[
 
 /**
  * With ids, a manual or kept row: it is returned unchanged, or dropped if it cannot be valid.
- * Without ids, an announced row: it keeps dueSec and the planner selects at least one pair.
+ * Without ids, an announced row: it keeps dueSec and the planner selects at least one pair. It
+ * is dropped if no pair is possible.
  */
 export type FixedRotation = PlannedRotation | { dueSec: number };
 

@@ -25,11 +25,24 @@ describe('overdue rows', () => {
     expect(getStat(createRunningGame({ elapsedSec: 420 }), 'ava').playedSec).toBe(420);
   });
 
-  test.each([
-    [600, false],
-    [601, true],
-  ])('at %d s, the need for the catch-up question is %s', (elapsedSec, expected) => {
-    expect(isCatchUpNeeded(createRunningGame({ elapsedSec }), NOW_MS)).toBe(expected);
+  test('do not need the catch-up question before the warning of the next row', () => {
+    expect(isCatchUpNeeded(createRunningGame({ elapsedSec: 569 }), NOW_MS)).toBe(false);
+  });
+
+  test('need the catch-up question from the warning of the next row', () => {
+    expect(isCatchUpNeeded(createRunningGame({ elapsedSec: 570 }), NOW_MS)).toBe(true);
+  });
+
+  test('do not need the catch-up question within 60 s, even after the next warning', () => {
+    const options = { planMode: 'custom', periodSec: 120, warnLeadSec: 120 } as const;
+
+    expect(isCatchUpNeeded(createRunningGame({ ...options, elapsedSec: 180 }), NOW_MS)).toBe(false);
+  });
+
+  test('need the catch-up question when there are two, even within 60 s', () => {
+    const game = createRunningGame({ planMode: 'custom', periodSec: 30, elapsedSec: 61 });
+
+    expect(isCatchUpNeeded(game, NOW_MS)).toBe(true);
   });
 
   test('need the catch-up question in a break even if there is only one', () => {

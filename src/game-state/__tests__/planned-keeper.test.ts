@@ -178,3 +178,11 @@ describe('during the game', () => {
     );
   });
 });
+
+test('an injury does not send on a planned keeper whose half in goal is a full share', () => {
+  const options = { ...TWO_KEEPERS, onFieldCount: 5, plannedKeeperId: 'zoe', elapsedSec: 300 };
+
+  const game = markInjured(createPausedGame(options), 'ava');
+
+  expect(getStat(game, 'zoe').player.position).toBe('bench');
+});

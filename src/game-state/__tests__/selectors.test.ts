@@ -97,6 +97,18 @@ describe('getPlanBalance', () => {
     });
   });
 
+  describe('for a 60 s game in which the bench never plays', () => {
+    const balance = getPlanBalance(createReadyGame({ lengthSec: 60, breaks: 'none' }), NOW_MS);
+
+    test('reports the plan as uneven', () => {
+      expect(balance.isEven).toBe(false);
+    });
+
+    test('names the bench players', () => {
+      expect(balance.shortPlayers.map(({ player }) => player.id)).toEqual(['kai', 'isla', 'finn']);
+    });
+  });
+
   test('does not present an uneven custom plan as the best possible', () => {
     const game = createReadyGame({ planMode: 'custom', periodSec: 900 });
 

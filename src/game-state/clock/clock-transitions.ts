@@ -9,7 +9,7 @@ import {
 } from './clock';
 import { setPeriodEnd } from './period-length';
 import { getScheduledEndTimesSec, isPeriodInProgress } from './periods';
-import { recalculatePlan } from '../plan/recalculation';
+import { recalculatePlanIfFairer } from '../plan/recalculation';
 import { runTransition } from '../resolve';
 import { skipOverdueRotations } from '../rotations/rotation-records';
 import { getClosedRotations } from '../rotations/rotations';
@@ -96,7 +96,7 @@ export function endPeriod(game: Game, nowMs: number): Game {
 
     const elapsedSec = getCurrentSec(current);
     const shortened = setPeriodEnd({ ...current, elapsedSec }, elapsedSec);
-    return recalculatePlan(closePeriod(shortened, nowMs));
+    return recalculatePlanIfFairer(closePeriod(shortened, nowMs), nowMs);
   });
 }
 

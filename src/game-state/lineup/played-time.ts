@@ -7,6 +7,8 @@ export type PlayerTime = {
   player: GamePlayer;
   status: PlayerStatus;
   statusSinceSec: number;
+  /** Undefined until the player's first event. */
+  previousStatus?: PlayerStatus;
   playedSec: number;
   availableSec: number;
   /** An equal share of the time spent in the rotating pool, plus the time in goal. */
@@ -89,6 +91,7 @@ export function getPlayerTimes(game: Game, endSec: number): PlayerTime[] {
 
     const time = timesById.get(playerId);
     if (!time) continue;
+    time.previousStatus = time.status;
     time.status = status;
     time.statusSinceSec = atSec;
   }

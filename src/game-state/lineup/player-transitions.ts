@@ -2,8 +2,10 @@ import { appendEvents } from './events';
 import { createKeeperSwapChange, getKeeperCandidates, recordKeeperChoice } from './keeper';
 import { getKeeperId, getMissingPlayerCount, getPlayer, getStatuses, isAvailable } from './lineup';
 import { runLineupAction } from './lineup-action';
-import { getPlanningSec, getPlayerTimes } from './played-time';
+import { getPendingKeeperSwap } from './planned-keeper';
+import { getPlanningSec, getPlayerTimes, type PlayerTime } from './played-time';
 import { getCurrentSec } from '../clock/clock';
+import { getGameLengthSec } from '../clock/periods';
 import type { Game, OutReason, PlayerStatus } from '../schema';
 
 export type PlayerExit = {
@@ -25,12 +27,20 @@ function sendPlayerOn(game: Game, playerId: string): Game {
   return setStatus(game, playerId, goesInGoal ? 'goal' : 'field');
 }
 
+/** Includes the half that the planned second-half keeper has yet to play in goal, if it counts. */
+function getCommittedSec(game: Game, time: PlayerTime): number {
+  const swap = game.config.countsGoalTime ? getPendingKeeperSwap(game) : undefined;
+  const goalSec = swap?.incomingId === time.player.id ? getGameLengthSec(game) - swap.atSec : 0;
+  return getPlanningSec(time) + goalSec;
+}
+
 /** Sends on the bench player with the least time. A reserve goes on only if there is none. */
 function sendReplacementOn(game: Game): Game {
   const times = getPlayerTimes(game, getCurrentSec(game));
   const benchTimes = times.filter(({ status }) => status === 'bench');
   benchTimes.sort(
-    (a, b) => getPlanningSec(a) - getPlanningSec(b) || a.statusSinceSec - b.statusSinceSec,
+    (a, b) =>
+      getCommittedSec(game, a) - getCommittedSec(game, b) || a.statusSinceSec - b.statusSinceSec,
   );
 
   const replacement = benchTimes[0] ?? times.find(({ status }) => status === 'reserve');

@@ -2,11 +2,11 @@ import { sum } from '@/lib';
 import { getSpreadSec, MAX_EVEN_SPREAD_SEC } from '@/rotation';
 
 import { projectFinalTimes } from './projection';
-import { hasManualRotations } from './recalculation';
 import { syncClock } from '../clock/clock';
 import { getStatuses } from '../lineup/lineup';
 import { isComparedPlayer } from '../lineup/planned-keeper';
 import { getPlanningSec, type PlayerTime } from '../lineup/played-time';
+import { hasManualRotations } from '../rotations/rotations';
 import type { Game, GamePlayer } from '../schema';
 
 /** Due times are rounded to 5 s, so equal intervals can differ by that much. */
@@ -41,6 +41,11 @@ type PlanOutline = {
   subsPerRotation?: number;
 };
 
+/** In a very short game, the spread alone would count this as even. */
+function missesGame({ playedSec, shareSec }: PlayerTime): boolean {
+  return playedSec === 0 && Math.round(shareSec) > 0;
+}
+
 function getShortPlayers(finalTimes: readonly PlayerTime[]): ShortPlayer[] {
   const planningSecs = finalTimes.map(getPlanningSec);
   const maxSec = Math.max(...planningSecs);
@@ -49,7 +54,8 @@ function getShortPlayers(finalTimes: readonly PlayerTime[]): ShortPlayer[] {
   const shortPlayers: ShortPlayer[] = [];
   for (const time of finalTimes) {
     const shortSec = Math.round(maxSec - getPlanningSec(time));
-    if (shortSec > MAX_EVEN_SPREAD_SEC && getPlanningSec(time) < meanSec) {
+    const isFarBehind = shortSec > MAX_EVEN_SPREAD_SEC && getPlanningSec(time) < meanSec;
+    if (isFarBehind || missesGame(time)) {
       shortPlayers.push({ player: time.player, projectedSec: time.playedSec, shortSec });
     }
   }
@@ -75,7 +81,7 @@ export function getPlanBalance(game: Game, nowMs: number): PlanBalance {
   const isLimitedToBreaks = game.config.planMode === 'breaksOnly' && !hasManualRotations(game);
   return {
     spreadSec,
-    isEven: spreadSec <= MAX_EVEN_SPREAD_SEC,
+    isEven: spreadSec <= MAX_EVEN_SPREAD_SEC && !finalTimes.some(missesGame),
     isBestPossible: isNearBound || isLimitedToBreaks,
     shortPlayers: getShortPlayers(finalTimes),
   };

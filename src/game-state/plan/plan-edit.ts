@@ -1,12 +1,17 @@
 import type { PlanError, PlannedRotation } from '@/rotation';
 
 import { findPlanError } from './plan-input';
-import { hasManualRotations, recalculatePlan, recalculatePlanAfter } from './recalculation';
+import { recalculatePlan, recalculatePlanAfter } from './recalculation';
 import { getCurrentSec, syncClock } from '../clock/clock';
 import { getGameLengthSec } from '../clock/periods';
 import { resolveGame, runTransition } from '../resolve';
 import { includesPlayer, replaceRotation } from '../rotations/rotation-records';
-import { getPlannedRotations, getRotationNumber, isRotationOverdue } from '../rotations/rotations';
+import {
+  getPlannedRotations,
+  getRotationNumber,
+  hasManualRotations,
+  isRotationOverdue,
+} from '../rotations/rotations';
 import type { Game, Rotation } from '../schema';
 import { pushUndoEntry } from '../undo/undo-stack';
 

@@ -21,6 +21,12 @@ import {
 import { getClosedRotations } from '../rotations/rotations';
 import type { Game, Rotation } from '../schema';
 
+/**
+ * How long the planner may not reverse a sub. It is under MIN_INTERVAL_SEC, so that a tick-off that
+ * is a few seconds late does not keep its players out of the next rotation.
+ */
+const SUB_LOCK_SEC = 45;
+
 function getPlanMode({ planMode, periodSec, subsPerRotation }: GameConfig): PlanMode {
   return planMode === 'custom'
     ? { type: planMode, periodSec, subsPerRotation }
@@ -36,6 +42,7 @@ function getPlanPlayers(times: readonly PlayerTime[]): PlanPlayer[] {
       position: time.status,
       playedSec: getPlanningSec(time),
       positionSinceSec: time.statusSinceSec,
+      lockedUntilSec: isRotating(time.previousStatus) ? time.statusSinceSec + SUB_LOCK_SEC : 0,
       tieBreakRank: time.player.tieBreakRank,
     });
   }

@@ -1,54 +1,23 @@
-import {
-  buildRotationPlan,
-  type FixedRotation,
-  MIN_INTERVAL_SEC,
-  type PlannedRotation,
-} from '@/rotation';
+import { buildRotationPlan, MIN_INTERVAL_SEC, type PlannedRotation } from '@/rotation';
 
+import { getPlanBalance } from './plan-balance';
+import { canRotateAtBreak, getFixedRotations } from './plan-constraints';
 import { createPlanInput, findPlanError } from './plan-input';
 import { projectGame } from './projection';
+import { calculateTargets } from './targets';
 import { getCurrentSec } from '../clock/clock';
 import { getGameLengthSec } from '../clock/periods';
 import { skipOverdueRotations } from '../rotations/rotation-records';
 import {
   getClosedRotations,
+  getManualRotations,
   getPlannedRotations,
-  getRotationPhase,
   isRotationOverdue,
 } from '../rotations/rotations';
 import type { Game, Rotation } from '../schema';
-import { calculateTargets } from './targets';
 
-/** Returns the next row if its warning has been given, so that it has to keep its time. */
-function getAnnouncedRotation(game: Game): Rotation | undefined {
-  const [rotation] = getPlannedRotations(game);
-  if (!rotation || getRotationPhase(game, rotation) === 'upcoming') return undefined;
-
-  // After a very late tick-off, keeping the time would ask for two rotations within seconds.
-  const followsTickOff = game.rotations.some(
-    ({ doneAtSec }) => doneAtSec !== undefined && rotation.dueSec - doneAtSec < MIN_INTERVAL_SEC,
-  );
-  return followsTickOff ? undefined : rotation;
-}
-
-/** Returns true in a break whose rotation has been neither done nor skipped. */
-function canRotateAtOnce(game: Game): boolean {
-  const isBreakUsed = getClosedRotations(game).some(
-    ({ dueSec, doneAtSec = dueSec }) => doneAtSec === getCurrentSec(game),
-  );
-  return game.state === 'break' && !isBreakUsed;
-}
-
-function getManualRotations(game: Game): Rotation[] {
-  return getPlannedRotations(game).filter(({ manual }) => manual);
-}
-
-function getFixedRotations(game: Game): FixedRotation[] {
-  const manualRotations = getManualRotations(game);
-  const announced = getAnnouncedRotation(game);
-  if (!announced || (announced.manual && !findPlanError(game, [announced]))) return manualRotations;
-  return [{ dueSec: announced.dueSec }, ...manualRotations.filter((row) => row !== announced)];
-}
+/** A gain in spread up to this does not justify replacing rows that the team already knows. */
+const NEGLIGIBLE_GAIN_SEC = 30;
 
 function hasSamePairs(a: PlannedRotation, b: PlannedRotation): boolean {
   return a.offIds.join() === b.offIds.join() && a.onIds.join() === b.onIds.join();
@@ -113,16 +82,28 @@ export function recalculatePlan(game: Game): Game {
   }
 
   const input = createPlanInput(projectGame(game, [], currentSec), currentSec);
+  const breakTimesSec =
+    game.state === 'break' ? [...input.breakTimesSec, currentSec] : input.breakTimesSec;
   const plan = buildRotationPlan({
     ...input,
-    breakTimesSec: canRotateAtOnce(game)
-      ? [...input.breakTimesSec, currentSec].sort((a, b) => a - b)
-      : input.breakTimesSec,
+    breakTimesSec: breakTimesSec.filter(
+      (timeSec) => timeSec < currentSec || canRotateAtBreak(game, timeSec),
+    ),
     fixedRotations: getFixedRotations(game),
   });
   return replacePlan(game, createRotations(game, plan));
 }
 
-export function hasManualRotations(game: Game): boolean {
-  return getManualRotations(game).length > 0;
+/** Recalculates the targets, but keeps the planned rows if they are valid and about as fair. */
+export function recalculatePlanIfFairer(game: Game, nowMs: number): Game {
+  const recalculated = recalculatePlan(game);
+  const plannedRotations = getPlannedRotations(game);
+  if (findPlanError(game, plannedRotations)) return recalculated;
+
+  const kept = replacePlan(game, plannedRotations);
+  const keptBalance = getPlanBalance(kept, nowMs);
+  const newBalance = getPlanBalance(recalculated, nowMs);
+  const becomesEven = newBalance.isEven && !keptBalance.isEven;
+  const gainSec = keptBalance.spreadSec - newBalance.spreadSec;
+  return becomesEven || gainSec > NEGLIGIBLE_GAIN_SEC ? recalculated : kept;
 }

@@ -31,6 +31,14 @@ export function getClosedRotations(game: Game): Rotation[] {
   return game.rotations.filter(({ status }) => status !== 'planned');
 }
 
+export function getManualRotations(game: Game): Rotation[] {
+  return getPlannedRotations(game).filter(({ manual }) => manual);
+}
+
+export function hasManualRotations(game: Game): boolean {
+  return getManualRotations(game).length > 0;
+}
+
 export function getRotationNumber(game: Game, rotation: Rotation): number {
   return game.rotations.findIndex(({ id }) => id === rotation.id) + 1;
 }
@@ -86,6 +94,14 @@ export function getOverdueRotations(game: Game, nowMs: number): Rotation[] {
  * the end of the game, ask whenever getOverdueRotations is not empty.
  */
 export function isCatchUpNeeded(game: Game, nowMs: number): boolean {
-  const minOverdueCount = isPeriodOver(game) ? 1 : 2;
-  return getOverdueRotations(game, nowMs).length >= minOverdueCount;
+  const current = syncClock(game, nowMs);
+  const [first, second] = getPlannedRotations(current);
+  if (!first || !isRotationOverdue(current, first)) return false;
+  if (isPeriodOver(current)) return true;
+  if (!second) return false;
+
+  // Once the second row's warning has named other players, a tick-off would be ambiguous.
+  const isFirstLate = getCurrentSec(current) - first.dueSec > ON_TIME_TOLERANCE_SEC;
+  const isSecondAnnounced = getRotationPhase(current, second) !== 'upcoming';
+  return isRotationOverdue(current, second) || (isFirstLate && isSecondAnnounced);
 }

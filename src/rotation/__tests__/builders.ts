@@ -5,8 +5,9 @@ import {
   type PlanInput,
   type PlannedRotation,
   type PlanPlayer,
-  projectPlayedSec,
 } from '@/rotation';
+
+import { projectPlayedSec } from '../projection';
 
 type Format = {
   playerCount: number;

@@ -1,5 +1,6 @@
-import { buildRotationPlan, getTargetSecs, projectPlayedSec } from '@/rotation';
+import { buildRotationPlan, getTargetSecs } from '@/rotation';
 
+import { projectPlayedSec } from '../projection';
 import { createInput, createKeeperChange, planPlayedSecs, planSpreadSec } from './builders';
 
 describe.each(['p1', 'p9'])(

@@ -1,5 +1,6 @@
-import { getMaxSubsPerRotation, getSpreadSec, getTargetSecs, projectPlayedSec } from '@/rotation';
+import { getMaxSubsPerRotation, getSpreadSec, getTargetSecs } from '@/rotation';
 
+import { projectPlayedSec } from '../projection';
 import { createInput, createKeeperChange, updatePlayers } from './builders';
 
 describe('projectPlayedSec', () => {

@@ -7,10 +7,10 @@ import {
   getTargetSecs,
   type PlanInput,
   type PlannedRotation,
-  projectPlayedSec,
   validateRotations,
 } from '@/rotation';
 
+import { projectPlayedSec } from '../projection';
 import { planInputArbitrary } from './arbitraries';
 import { getDueTimesSec } from './builders';
 

@@ -38,6 +38,14 @@ describe('a player who is far above the level', () => {
     expect(planDueTimesSec(createInputAt(1200))[0]).toBe(1200);
   });
 
+  test('stays on until lockedUntilSec', () => {
+    const input = updatePlayers(createInputAt(1200), { p1: { lockedUntilSec: 1245 } });
+
+    const rotation = buildRotationPlan(input).find(({ offIds }) => offIds.includes('p1'));
+
+    expect(rotation?.dueSec).toBe(1260);
+  });
+
   test('does not go on again', () => {
     expect(buildRotationPlan(createInputAt(1200)).flatMap(({ onIds }) => onIds)).not.toContain(
       'p1',

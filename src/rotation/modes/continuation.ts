@@ -71,6 +71,13 @@ function satisfiesFixedRotation(rotation: PlannedRotation, fixed: FixedRotation)
   );
 }
 
+function movesLockedPlayer({ players }: PlanInput, rotation: PlannedRotation): boolean {
+  const movedIds = [...rotation.offIds, ...rotation.onIds];
+  return players.some(
+    ({ id, lockedUntilSec = 0 }) => rotation.dueSec < lockedUntilSec && movedIds.includes(id),
+  );
+}
+
 function isPlanAllowed(context: PlanContext, plan: readonly PlannedRotation[]): boolean {
   const { elapsedSec, fixedRotations = [], usableBreakTimesSec } = context;
   const exemptTimesSec = [...usableBreakTimesSec, ...getFixedTimesSec(context)];
@@ -80,7 +87,8 @@ function isPlanAllowed(context: PlanContext, plan: readonly PlannedRotation[]): 
   const hasFixedRotations = fixedRotations.every((fixed) =>
     plan.some((rotation) => satisfiesFixedRotation(rotation, fixed)),
   );
-  return hasNotice && hasFixedRotations;
+  const violatesLock = plan.some((rotation) => movesLockedPlayer(context, rotation));
+  return hasNotice && hasFixedRotations && !violatesLock;
 }
 
 /** A cheap test that rules out most games whose pool has changed since kick-off. */

@@ -7,6 +7,7 @@ export type PoolPlayer = {
   /** The index in PlanInput.players. The outgoing keeper takes over that of the incoming one. */
   readonly lineupIndex: number;
   readonly tieBreakRank: number;
+  readonly lockedUntilSec: number;
   readonly targetSec: number;
   /** The time at which the player leaves the pool. */
   readonly exitSec: number;
@@ -29,6 +30,7 @@ function createPoolPlayer(
     id: player.id,
     lineupIndex,
     tieBreakRank: player.tieBreakRank ?? 0,
+    lockedUntilSec: player.lockedUntilSec ?? 0,
     targetSec: targetSecs.get(player.id) ?? 0,
     exitSec: isIncomingKeeper ? keeperChange.atSec : lengthSec,
     playedSec: player.playedSec + (isIncomingKeeper ? keeperChange.incomingCreditSec : 0),

@@ -4,6 +4,7 @@ import type { Lineup, Pair, PoolPlayer } from './lineup';
 import type { RequiredPositions } from './manual-rows';
 import type { Slot } from './slots';
 import { STEP_SEC } from '../spacing';
+import type { Position } from '../types';
 
 /** Smaller differences come from rounded times and must not override the tie rules. */
 const TIE_TOLERANCE_SEC = STEP_SEC;
@@ -13,12 +14,14 @@ type QueueEntry = { player: PoolPlayer; prioritySec: number };
 
 function createEntries(
   { lengthSec, levelSec }: PlanContext,
-  players: readonly PoolPlayer[],
+  lineup: Lineup,
+  side: Position,
   dueSec: number,
   requiredPositions: RequiredPositions,
 ): QueueEntry[] {
-  return players.map((player) => {
-    const position = requiredPositions.get(player.lineupIndex);
+  return lineup[side].map((player) => {
+    const lockedPosition = dueSec < player.lockedUntilSec ? side : undefined;
+    const position = requiredPositions.get(player.lineupIndex) ?? lockedPosition;
     if (position) return { player, prioritySec: position === 'field' ? Infinity : -Infinity };
 
     // The incoming keeper has less time in which to reach levelSec. For the rest, weight is 1.
@@ -57,7 +60,7 @@ function getPairCountRange(context: PlanContext, slot: Slot): { min: number; max
 
 /**
  * The queue rule: the field players with the most time come off, and the bench players with the
- * least go on. requiredPositions override it.
+ * least go on. requiredPositions and then lockedUntilSec override it.
  */
 export function selectQueuePairs(
   context: PlanContext,
@@ -65,8 +68,8 @@ export function selectQueuePairs(
   slot: Slot,
   requiredPositions: RequiredPositions,
 ): Pair[] {
-  const offQueue = createEntries(context, lineup.field, slot.dueSec, requiredPositions);
-  const onQueue = createEntries(context, lineup.bench, slot.dueSec, requiredPositions);
+  const offQueue = createEntries(context, lineup, 'field', slot.dueSec, requiredPositions);
+  const onQueue = createEntries(context, lineup, 'bench', slot.dueSec, requiredPositions);
   if (context.avoidsShortStints) prioritizeShortStints(offQueue, slot.dueSec);
   offQueue.sort((a, b) => comparePriority(b, a) || compareTied(a, b));
   onQueue.sort((a, b) => comparePriority(a, b) || compareTied(a, b));
