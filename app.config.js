@@ -1,15 +1,8 @@
-const path = require('node:path');
-
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.evenbench';
 const ACCENT_COLOR = '#FFBE2E';
 const SCOREBOARD_COLOR = '#1D2480';
-
-/** Absolute, so that dev/app.config.js can reuse this configuration from its own directory. */
-function resolvePath(relativePath) {
-  return path.join(__dirname, relativePath);
-}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -19,7 +12,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android'],
-  icon: resolvePath('assets/icon.png'),
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
@@ -41,20 +34,20 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
     adaptiveIcon: {
-      foregroundImage: resolvePath('assets/adaptive-icon.png'),
-      monochromeImage: resolvePath('assets/monochrome-icon.png'),
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: ACCENT_COLOR,
     },
   },
   plugins: [
-    resolvePath('plugins/with-exact-alarms.js'),
-    resolvePath('plugins/without-push-entitlement.js'),
+    './plugins/with-exact-alarms.js',
+    './plugins/without-push-entitlement.js',
     [
       'expo-notifications',
       {
-        icon: resolvePath('assets/notification-icon.png'),
+        icon: './assets/notification-icon.png',
         color: SCOREBOARD_COLOR,
-        sounds: ['assets/sounds/prepare_subs.wav', 'assets/sounds/silence.wav'].map(resolvePath),
+        sounds: ['./assets/sounds/prepare_subs.wav', './assets/sounds/silence.wav'],
       },
     ],
     [
@@ -64,7 +57,7 @@ module.exports = {
     [
       'expo-splash-screen',
       {
-        image: resolvePath('assets/splash-icon.png'),
+        image: './assets/splash-icon.png',
         imageWidth: 112,
         backgroundColor: SCOREBOARD_COLOR,
       },
