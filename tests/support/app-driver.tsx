@@ -64,6 +64,6 @@ export async function enterText(label, text) {
 }
 
 export async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent.press(screen.getByRole('switch', { name, checked: !value }));
   await flushEffects();
 }

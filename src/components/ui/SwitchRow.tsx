@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useThemeColors } from '@/theme';
 
@@ -15,22 +15,34 @@ type Props = {
   disabled?: boolean;
 };
 
+/** The whole row is the control, for touch and for screen readers. The Switch only shows value. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props): ReactElement {
   const colors = useThemeColors();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          disabled={disabled}
-          hitSlop={12}
-          onValueChange={onChange}
-          thumbColor={colors['on-brand']}
-          trackColor={{ false: colors.outline, true: colors['brand-fill'] }}
-          value={value}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.subtitle}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className="active:bg-muted"
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              disabled={disabled}
+              thumbColor={colors['on-brand']}
+              trackColor={{ false: colors.outline, true: colors['brand-fill'] }}
+              value={value}
+            />
+          </View>
+        }
+      />
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
