@@ -7,7 +7,13 @@ import { AppText, type TextVariant } from './AppText';
 
 export type Action = { label: string; onPress: () => void; accessibilityLabel?: string };
 
-type Props = Action & { color?: ColorToken; variant?: TextVariant; disabled?: boolean };
+type Props = Action & {
+  color?: ColorToken;
+  variant?: TextVariant;
+  disabled?: boolean;
+  /** Pass false to keep the press when a parent's gesture claims the touch. */
+  cancelable?: boolean;
+};
 
 export function TextButton({
   label,
@@ -16,12 +22,14 @@ export function TextButton({
   color = 'brand',
   variant = 'strong',
   disabled = false,
+  cancelable,
 }: Props): ReactElement {
   const stateClass = disabled ? 'opacity-40' : '';
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      cancelable={cancelable}
       disabled={disabled}
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 items-center justify-center active:opacity-60 ${stateClass}`}

@@ -30,6 +30,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
+// The library claims a touch once it has moved 2 pt, so the presses must not be cancelable.
 function ToastCard({ title, message, tone = 'success', action }: ToastContent): ReactElement {
   function runAction(): void {
     hideToast();
@@ -41,6 +42,7 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent): 
       <View className="flex-row items-center gap-3 rounded-2xl border border-scoreboard-border bg-scoreboard-start px-4">
         <Pressable
           role="alert"
+          cancelable={false}
           onPress={hideToast}
           className="min-h-14 flex-1 flex-row items-center gap-3 py-2.5"
         >
@@ -58,7 +60,7 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent): 
         </Pressable>
         {action && (
           <View className="max-w-[40%]">
-            <TextButton {...action} color="accent" onPress={runAction} />
+            <TextButton {...action} color="accent" cancelable={false} onPress={runAction} />
             <TouchBlocker key={title} />
           </View>
         )}
@@ -81,6 +83,7 @@ export function ToastHost(): ReactElement {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      swipeable={false}
     />
   );
 }
