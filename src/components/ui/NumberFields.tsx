@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
@@ -13,7 +13,7 @@ type Props = NumberRange & {
   onChange: (value: number) => void;
   /** Lets a form block its main action while the typed text is invalid. */
   onValidityChange?: (isValid: boolean) => void;
-  /** Adds a Done button beside the fields. */
+  /** Adds a Done button beside the fields, since the iOS number pad has no return key. */
   onDone?: () => void;
 };
 
@@ -31,6 +31,12 @@ export function NumberFields({
   const isValid = error === undefined;
   const isDuration = range.unit === 'duration';
 
+  // iOS ignores selectTextOnFocus with autoFocus, so typing would append to the old value.
+  const majorInputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    majorInputRef.current?.focus();
+  }, []);
+
   const reportValidity = useEffectEvent((value: boolean) => onValidityChange?.(value));
   useEffect(() => {
     if (isValid) return;
@@ -45,15 +51,20 @@ export function NumberFields({
     if (parsed.error === undefined) onChange(parsed.value);
   }
 
+  function submitTexts(): void {
+    if (isValid) onDone?.();
+  }
+
   return (
     <View className="gap-2">
       <View className="flex-row items-end gap-2.5">
         <TextField
+          ref={majorInputRef}
           label={isDuration ? 'Minutes' : 'Number'}
           aria-label={isDuration ? `${label}, minutes` : `${label}, number`}
           value={texts.major}
           onChangeText={(major) => updateTexts({ major })}
-          autoFocus
+          onSubmitEditing={submitTexts}
           inputMode="numeric"
           selectTextOnFocus
           className="flex-1"
@@ -64,6 +75,7 @@ export function NumberFields({
             aria-label={`${label}, seconds`}
             value={texts.seconds}
             onChangeText={(seconds) => updateTexts({ seconds })}
+            onSubmitEditing={submitTexts}
             inputMode="numeric"
             selectTextOnFocus
             className="flex-1"

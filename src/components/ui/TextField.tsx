@@ -35,8 +35,10 @@ export function TextField({
       </AppText>
       <TextInput
         aria-label={label}
+        cursorColor={colors.brand}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
+        selectionHandleColor={colors.brand}
         className={`min-h-[52px] rounded-control border-2 bg-card px-3.5 py-3 text-primary ${borderClass}`}
         style={[{ fontFamily: FONT_FAMILIES.regular, fontSize: 16 }, style]}
         {...inputProps}

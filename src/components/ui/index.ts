@@ -28,3 +28,4 @@ export { TextField } from './TextField';
 export { hideToast, showToast, ToastHost, type ToastContent } from './ToastHost';
 export type { Tone } from './tones';
 export { TouchBlocker } from './TouchBlocker';
+export { useAnnouncement } from './use-announcement';

@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ComponentProps, type ReactElement, type ReactN
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from '@/components/ui';
+import { Notice, useAnnouncement } from '@/components/ui';
 import { dismissReadFaults, retryPendingWrites, useStorageStatus } from '@/storage';
 
 import { describeReadFault } from '../read-fault-text';
@@ -48,6 +48,7 @@ type Props = { children: ReactNode };
 export function StorageBanner({ children }: Props): ReactElement {
   useWriteRetry();
   const notice = useStorageNotice();
+  useAnnouncement(notice?.title);
   const hasNotice = notice !== undefined;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(

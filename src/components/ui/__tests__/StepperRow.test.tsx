@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { StepperRow } from '@/components/ui';
 import { enterText, flushEffects, pressButton } from '@tests/support/app-driver';
@@ -78,4 +79,34 @@ test('becomes valid again when a step replaces invalid text', async () => {
   await pressButton('Increase Length');
 
   expect(onValidityChange.mock.calls).toEqual([[false], [true]]);
+});
+
+test('announces an invalid value to screen readers', async () => {
+  await enterField('seconds', '60');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Seconds go up to 59.');
+});
+
+test('sends the focus command, which selects the old value on iOS', async () => {
+  await renderStepper();
+
+  await pressButton('Length, 10:00');
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+});
+
+test('closes the fields on the return key', async () => {
+  await enterField('minutes', '12');
+
+  fireEvent(screen.getByLabelText('Length, minutes'), 'submitEditing');
+
+  expect(screen.queryByLabelText('Length, minutes')).toBeNull();
+});
+
+test('keeps invalid text after the return key', async () => {
+  await enterField('minutes', '999');
+
+  fireEvent(screen.getByLabelText('Length, minutes'), 'submitEditing');
+
+  expect(screen.getByLabelText('Length, minutes')).toHaveDisplayValue('999');
 });
