@@ -11,7 +11,8 @@ const PLAY_BY_TYPE: Record<HapticType, () => Promise<void>> = {
 export function createHapticsService(): HapticsService {
   return {
     playFeedback(type) {
-      void PLAY_BY_TYPE[type]();
+      // The action that the feedback accompanies has already succeeded.
+      PLAY_BY_TYPE[type]().catch(() => {});
     },
   };
 }
