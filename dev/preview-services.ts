@@ -15,12 +15,13 @@ function withAutoplayGuard(audio: AudioService): AudioService {
   };
 }
 
-/** Adapts the device services to a browser, which cannot schedule local notifications. */
+/** Replaces what a browser lacks: local notifications and native accessibility events. */
 export function createPreviewServices(deviceServices: Services): Services {
   const permission = parseQueryOption(window.location.href, 'notifications', PERMISSIONS);
   return {
     ...deviceServices,
     alertScheduler: createAlertFake({ permission }),
     audio: withAutoplayGuard(deviceServices.audio),
+    screenReader: { focusView: () => {} },
   };
 }

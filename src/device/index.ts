@@ -6,6 +6,7 @@ import { createBillingService } from './billing';
 import { createConnectivityService } from './connectivity';
 import { createHapticsService } from './haptics';
 import { createKeepAwakeService } from './keep-awake';
+import { createScreenReaderService } from './screen-reader';
 import { createShareService } from './share';
 import { createVibrationService } from './vibration';
 
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     connectivity: createConnectivityService(),
     haptics: createHapticsService(),
     keepAwake: createKeepAwakeService(),
+    screenReader: createScreenReaderService(),
     share: createShareService(),
     vibration: createVibrationService(),
   };

@@ -4,6 +4,7 @@ export type { BillingService, Product, PurchaseResult, StoreEntitlement } from '
 export type { ConnectivityService } from './connectivity-service';
 export type { HapticsService, HapticType } from './haptics-service';
 export type { KeepAwakeService } from './keep-awake-service';
+export type { ScreenReaderService } from './screen-reader-service';
 export { ServicesContext, useServices, type Services } from './services-context';
 export type { ShareService } from './share-service';
 export type { VibrationService } from './vibration-service';

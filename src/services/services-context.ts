@@ -6,6 +6,7 @@ import type { BillingService } from './billing-service';
 import type { ConnectivityService } from './connectivity-service';
 import type { HapticsService } from './haptics-service';
 import type { KeepAwakeService } from './keep-awake-service';
+import type { ScreenReaderService } from './screen-reader-service';
 import type { ShareService } from './share-service';
 import type { VibrationService } from './vibration-service';
 
@@ -16,6 +17,7 @@ export type Services = {
   connectivity: ConnectivityService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
+  screenReader: ScreenReaderService;
   share: ShareService;
   vibration: VibrationService;
 };

@@ -13,6 +13,7 @@ export function createFakeServices(overrides = {}) {
     connectivity: createConnectivityFake(),
     haptics: { playFeedback: jest.fn() },
     keepAwake: createKeepAwakeFake(),
+    screenReader: { focusView: jest.fn() },
     share: { shareText: jest.fn(async () => {}) },
     vibration: createVibrationFake(),
     ...overrides,

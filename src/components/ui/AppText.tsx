@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_FAMILIES, useThemeColors, type ColorToken } from '@/theme';
@@ -29,7 +29,7 @@ const STYLE_BY_VARIANT = {
 
 export type TextVariant = keyof typeof STYLE_BY_VARIANT;
 
-type Props = TextProps & { variant?: TextVariant; color?: ColorToken };
+type Props = TextProps & { variant?: TextVariant; color?: ColorToken; ref?: Ref<Text> };
 
 export function AppText({
   variant = 'body',

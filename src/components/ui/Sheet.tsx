@@ -5,13 +5,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { SheetHeader } from './SheetHeader';
 import { hideToast } from './ToastHost';
-import { useSheetDismissal } from './use-sheet-dismissal';
+import { TouchBlocker } from './TouchBlocker';
+import { useBackOverride } from './use-back-override';
+import { useSheetDrag } from './use-sheet-drag';
 
 const FADE_IN = FadeIn.duration(120);
 const FADE_OUT = FadeOut.duration(120);
+/** Ends at the origin that it measured first, so it must animate a view that no keyboard moves. */
 const SLIDE_IN = SlideInDown.duration(220);
 
 type Props = {
@@ -39,28 +41,34 @@ export function Sheet({
   footer,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { dragGesture, dragStyle } = useSheetDismissal(onClose);
+  const { dragGesture, dragStyle } = useSheetDrag(onClose);
+  useBackOverride(onClose);
 
   // A toast would cover the content of the sheet.
   useEffect(hideToast, []);
 
   return (
     <Animated.View
-      aria-modal
+      accessibilityViewIsModal
       entering={FADE_IN}
       exiting={FADE_OUT}
       onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+      style={styles.overlay}
     >
-      <Pressable aria-hidden onPress={() => onClose()} className="absolute inset-0 bg-scrim" />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        pointerEvents="box-none"
-        style={[styles.viewport, { paddingTop: insets.top + 8 }]}
-      >
-        <Animated.View entering={SLIDE_IN} style={styles.shrinkable}>
-          <Animated.View style={[styles.shrinkable, dragStyle]}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        onPress={() => onClose()}
+        className="absolute inset-0 bg-scrim"
+      />
+      <Animated.View entering={SLIDE_IN} pointerEvents="box-none" style={styles.viewport}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={[styles.viewport, { paddingTop: insets.top + 8 }]}
+        >
+          <Animated.View pointerEvents="box-none" style={[styles.shrinkable, dragStyle]}>
             <View
               className="w-full max-w-content shrink self-center rounded-t-sheet bg-card"
               style={{ paddingBottom: insets.bottom + 12 }}
@@ -68,20 +76,12 @@ export function Sheet({
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} className="px-5 pb-3 pt-2.5">
                   <View className="mb-3 h-1 w-10 self-center rounded-full bg-border" />
-                  <View className="flex-row items-center gap-3">
-                    {leading}
-                    <View className="flex-1">
-                      <AppText role="heading" variant="title" numberOfLines={3}>
-                        {title}
-                      </AppText>
-                      {subtitle !== undefined && (
-                        <AppText variant="caption" color="secondary">
-                          {subtitle}
-                        </AppText>
-                      )}
-                    </View>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
-                  </View>
+                  <SheetHeader
+                    title={title}
+                    subtitle={subtitle}
+                    leading={leading}
+                    onClose={onClose}
+                  />
                 </View>
               </GestureDetector>
               <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
@@ -90,13 +90,15 @@ export function Sheet({
               {Boolean(footer) && <View className="gap-2.5 px-5 pt-4">{footer}</View>}
             </View>
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
+      <TouchBlocker />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  viewport: { flex: 1, justifyContent: 'flex-end' },
   shrinkable: { flexShrink: 1 },
 });
