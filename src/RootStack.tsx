@@ -9,13 +9,16 @@ import { PrivacyScreen, SettingsScreen, TermsScreen } from '@/settings';
 import { GameSetupScreen, LineupScreen, PlanScreen } from '@/setup';
 import { getActiveGameStackState, navigationRef, ScreenErrorBoundary } from '@/shell';
 import { PaywallScreen } from '@/subscription';
-import { NewTeamScreen, PasteRosterScreen, TeamScreen } from '@/team';
-import { TeamsScreen } from '@/team-list';
+import { NewTeamScreen, PasteRosterScreen } from '@/team';
+import { TeamScreen, TeamsScreen } from '@/team-list';
 import { useThemeColorScheme } from '@/theme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const THEME_BY_COLOR_SCHEME = { light: DefaultTheme, dark: DarkTheme };
+
+/** By default iOS 26 goes back after a swipe anywhere, which a hurried tap or a drag can start. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootStack(): ReactElement {
   const colorScheme = useThemeColorScheme();
@@ -36,11 +39,15 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
         <Stack.Screen name="SavedGame" component={SavedGameScreen} />
         <Stack.Screen name="GameSetup" component={GameSetupScreen} />
-        <Stack.Screen name="Lineup" component={LineupScreen} />
+        <Stack.Screen name="Lineup" component={LineupScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Plan" component={PlanScreen} />
-        <Stack.Screen name="Game" component={GameScreen} />
+        <Stack.Screen name="Game" component={GameScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="GamePlan" component={GamePlanScreen} />
-        <Stack.Screen name="BenchDisplay" component={BenchDisplayScreen} />
+        <Stack.Screen
+          name="BenchDisplay"
+          component={BenchDisplayScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen
           name="Paywall"

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 
 import { useGameStore } from '@/game';
 import type { RootStackParamList } from '@/navigation';
@@ -22,5 +22,9 @@ export function isGameVisible(): boolean {
 export function openActiveGame(): void {
   // Until the container is ready, its initial state opens the game.
   if (!navigationRef.isReady() || !useGameStore.getState().game || isGameVisible()) return;
-  navigationRef.reset(getActiveGameStackState());
+
+  // A reset would remove the Game route, which ends a rehearsal.
+  const hasGameRoute = navigationRef.getRootState().routes.some((route) => route.name === 'Game');
+  if (hasGameRoute) navigationRef.dispatch(StackActions.popTo('Game'));
+  else navigationRef.reset(getActiveGameStackState());
 }
