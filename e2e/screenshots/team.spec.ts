@@ -4,7 +4,7 @@ import { createSecondTeam, createStoredTeams, createTeam } from '@tests/support/
 import { test } from '../support/fixtures';
 
 const CHAT_TEXT =
-  'Team for Saturday:\n• Ava 4\n• Ruby #3\n• Theo (6)\n• Priya\n• Omar 7\n• Jack 140\n• Nina 17\nThanks, Jo';
+  'Team for Saturday:\n• Ava 4\n• Ruby #3\n• Theo (6)\n• Priya (GK)\n• Omar 7\n• Jack 140\n• Nina 17\nThanks, Jo';
 
 async function openTeam(app, team, storedData = {}) {
   await app.launch({ storedData: { ...createStoredTeams([team]), ...storedData } });
@@ -92,7 +92,7 @@ test('paste a list @layout', async ({ app }) => {
   await app.pressButton('Edit list');
   await app.enterText('Players', 'Ruby\tChen\t3\nTheo\tWalker\t6\nPriya\tNair\t21');
   await app.pressButton('Check the list');
-  await app.captureScreen('paste-ambiguous', 'Some lines have several names');
+  await app.captureScreen('paste-ambiguous', '3 lines with several names');
   await app.pressControl('radio', 'First and last name');
   await app.captureScreen('paste-resolved', 'Ruby Chen');
   await app.pressButton('Edit list');

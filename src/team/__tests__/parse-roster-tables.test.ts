@@ -91,6 +91,7 @@ describe('rows with several name cells and no header', () => {
 
   test.each([
     ['join', ['Ava Smith', 'Noah Lee']],
+    ['joinReversed', ['Smith Ava', 'Lee Noah']],
     ['split', ['Ava', 'Smith', 'Noah', 'Lee']],
     ['firstCell', ['Ava', 'Noah']],
   ])('ambiguousRowMode %s gives %j', (mode, expectedNames) => {

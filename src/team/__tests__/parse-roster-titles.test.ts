@@ -1,7 +1,8 @@
 import { parseRoster } from '../parse-roster';
 
 test.each([
-  ['above bullets', 'Stingrays\n- Ava\n- Noah'],
+  ['above bullets', 'Purple Thunder\n- Ava\n- Noah'],
+  ['above the first numbered item', 'Stingrays\n1. Ava\n2. Noah'],
   ['above columns', 'Purple Thunder\nAva,4\nNoah,7'],
   ['above an empty row', 'Purple Thunder,\n,\nAva,4\nNoah,7'],
   ['above a block of first names', 'Purple Thunder\n\nAva\nNoah\nMia'],
@@ -16,6 +17,9 @@ test.each([
   ['with an empty number cell', 'Zoe Lee,\nAva,4\nNoah,7'],
   ['without a number', 'Zoe\nAva 4\nNoah 7\nMia 9'],
   ['without a number among full names', 'Zoe Lee\nAva Smith 4\nNoah Park 7\nMia Chen 9'],
+  ['without a number cell among full names', 'Zoe Lee\nAva Smith\t4\nNoah Park\t7'],
+  ['whose list number was not copied', 'Zoe\n2. Ava\n3. Noah'],
+  ['of a list that repeats "1."', '1. Zoe\n1. Ava\n1. Noah'],
   ['above a blank line', 'Zoe\n\nAva\nNoah\nMia'],
   ['with an initial above a blank line', 'Zoe L\n\nAva\nNoah\nMia'],
   ['in goal above bullets', 'Zoe (GK)\n- Ava\n- Noah'],

@@ -94,6 +94,12 @@ test('reads ambiguous rows in the way that the user chooses', async () => {
   expect(screen.getByRole('checkbox', { name: 'Ruby Chen, number 3' })).toBeChecked();
 });
 
+test('cannot add before the ambiguous rows are resolved', async () => {
+  await previewText('Ruby\tChen\t3\nTheo\t6');
+
+  expect(screen.getByRole('button', { name: 'Add 1 player' })).toBeDisabled();
+});
+
 test('asks for a name when the text is blank', async () => {
   await previewText(' ');
 

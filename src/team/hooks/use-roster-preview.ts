@@ -17,8 +17,9 @@ export type PreviewRow = {
 
 export type RosterPreview = {
   rows: PreviewRow[];
+  /** Excludes ambiguous rows, for which the preview asks a question instead. */
   errors: RosterError[];
-  hasAmbiguousRows: boolean;
+  ambiguousRowCount: number;
   ambiguousRowMode: AmbiguousRowMode;
   setAmbiguousRowMode: (mode: AmbiguousRowMode) => void;
   setRowsSelected: (rows: readonly PreviewRow[], isSelected: boolean) => void;
@@ -51,7 +52,7 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
   const [ambiguousRowMode, setAmbiguousRowMode] = useState<AmbiguousRowMode>('report');
   const [selectionByKey, setSelectionByKey] = useState<Record<string, boolean>>({});
 
-  const { defaultRows, errors, hasAmbiguousRows } = useMemo(() => {
+  const { defaultRows, errors, ambiguousRowCount } = useMemo(() => {
     const markKeeper = needsKeeper(team);
     const unresolvedRoster = parseRoster(text, { markKeeper });
     const roster =
@@ -60,8 +61,8 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
         : parseRoster(text, { markKeeper, ambiguousRowMode });
     return {
       defaultRows: createRows(roster.players, getActivePlayers(team)),
-      errors: roster.errors,
-      hasAmbiguousRows: unresolvedRoster.errors.some(isAmbiguousRowError),
+      errors: roster.errors.filter((error) => !isAmbiguousRowError(error)),
+      ambiguousRowCount: unresolvedRoster.errors.filter(isAmbiguousRowError).length,
     };
   }, [text, team, ambiguousRowMode]);
 
@@ -74,5 +75,12 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
     ...row,
     isSelected: selectionByKey[row.key] ?? row.isSelected,
   }));
-  return { rows, errors, hasAmbiguousRows, ambiguousRowMode, setAmbiguousRowMode, setRowsSelected };
+  return {
+    rows,
+    errors,
+    ambiguousRowCount,
+    ambiguousRowMode,
+    setAmbiguousRowMode,
+    setRowsSelected,
+  };
 }

@@ -8,7 +8,7 @@ const DIGIT = '[0-9٠-٩۰-۹०-९]';
 const NUMBER_PREFIX = "(?:#|№|'|(?:no|nr|n°|nº|number|shirt|jersey)[.:]?) ?";
 
 /** Matches "7", "#7", "No. 7", "(7)", "[#7]" and the "7.0" of a spreadsheet. Captures the digits. */
-const NUMBER = `[(\\[]? ?(?:${NUMBER_PREFIX})?(${DIGIT}+)(?:[.,]00?)?[番号]? ?[)\\]]?`;
+const NUMBER = `[(\\[]? ?(?:${NUMBER_PREFIX})?(${DIGIT}+)(?:[.,]00?)?[番号번]? ?[)\\]]?`;
 const SEPARATOR = '(?: ?[:=] ?| [-–—] |[-–—] ?| )';
 /** Chinese, Japanese and Korean put no space between a name and a number. */
 const CJK_LETTER = '[\u3040-\u9FFF\uAC00-\uD7AF]';

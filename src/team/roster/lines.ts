@@ -2,6 +2,7 @@ import { removeInvisibleCharacters } from '../input-rules';
 import {
   completeNumbering,
   convertNumberingToShirtNumber,
+  getListMarker,
   isNumberingSequential,
   removeListMarker,
 } from './list-markers';
@@ -16,7 +17,8 @@ const CIRCLED_NUMBER = /[①-⑳]/g;
 /** WhatsApp adds "[9/1/27, 10:02] Jo: " when messages are copied, or "9/1/27, 10:02 - Jo: ". */
 const CHAT_PREFIX = /^(?:\[[^\]]*\d[:.]\d\d[^\]]*\]|[\d/.-]+,? \d+:\d\d(?: ?[ap]m)? -) [^:]+: ?/i;
 
-/** The gap before "2." in "1. Ava 2. Noah". */
+/** "1. Ava 2. Noah", and the gap before each of its later numbers. */
+const INLINE_NUMBERING = /^1([.)]) [^(]* 2\1 /;
 const INLINE_NUMBERING_GAP = /,? (?=\d+[.)] \D)/g;
 const COMMA_BEFORE_SUFFIX = /, (?=[JS]r\b)/g;
 const COMMA_IN_BRACKETS = /\(([^(),]*), ?([^(),]*)\)/g;
@@ -47,7 +49,9 @@ function normalizeLine(text: string): string {
 
 /** Leaves commas only where they separate players or columns. */
 function normalizeCommas(text: string): string {
-  const separatedText = /^1[.)] /.test(text) ? text.replace(INLINE_NUMBERING_GAP, ', ') : text;
+  const separatedText = INLINE_NUMBERING.test(text)
+    ? text.replace(INLINE_NUMBERING_GAP, ', ')
+    : text;
   if (text.includes('"')) return separatedText;
   return separatedText.replace(COMMA_BEFORE_SUFFIX, ' ').replace(COMMA_IN_BRACKETS, '($1) ($2)');
 }
@@ -82,7 +86,7 @@ export function readLines(rawTexts: readonly string[]): RosterLine[] {
       lines.push({
         lineNumber: startIndex + 1,
         text,
-        hasListMarker: text !== rowText,
+        listMarker: getListMarker(rowText),
         followsBlankLine: LINE_WITHOUT_CONTENT.test(texts[startIndex - 1] ?? ''),
       });
     }

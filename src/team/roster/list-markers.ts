@@ -16,6 +16,10 @@ export function removeListMarker(text: string): string {
   return removeBullet(text).replace(NUMBERING, '');
 }
 
+export function getListMarker(text: string): string {
+  return text.slice(0, text.length - removeListMarker(text).length).trim();
+}
+
 /** Adds the full stop that was omitted from "2 Noah" below "1. Ava". */
 export function completeNumbering(texts: readonly string[]): string[] {
   const completedTexts: string[] = [];

@@ -44,6 +44,8 @@ export function parseHeaderlessRow(
       return [createErrorEntry('ambiguousRow', text)];
     case 'join':
       return [parseEntry(nameCells.slice(0, 2).join(' '), numberCells)];
+    case 'joinReversed':
+      return [parseEntry(nameCells.slice(0, 2).reverse().join(' '), numberCells)];
     case 'firstCell':
       return [parseEntry(firstNameCell, numberCells)];
     case 'split':

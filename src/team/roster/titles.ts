@@ -11,6 +11,7 @@ const MAX_TITLE_NAME_COUNT = 2;
 
 /** A shirt number, a second cell, or a role as in "Ava (GK)" and "Keeper: Ava". */
 const PLAYER_DETAIL = /[\d,(]|: \w/;
+const FIRST_ITEM_MARKER = /^1[.)]/;
 const SEVERAL_WORDS = /\p{L} \p{L}{2}/u;
 
 /** "Players" is a section heading as often as a header, and may have names above it. */
@@ -21,10 +22,6 @@ function isHeaderLine({ text }: RosterLine): boolean {
 function canBePlayer({ text }: RosterLine): boolean {
   const { nameCells, numberCells } = readHeaderlessRow(text);
   return parseEntry(nameCells[0] ?? '', numberCells).type === 'player' && !isProse(text);
-}
-
-function isListItem(line: RosterLine): boolean {
-  return line.hasListMarker || isRecord(readHeaderlessRow(line.text));
 }
 
 /** Removes the lines above the first header, except those that are more likely to be players. */
@@ -48,24 +45,25 @@ export function removeTableTitle(lines: readonly RosterLine[]): readonly RosterL
 function differsFromList(firstText: string, playerLines: readonly RosterLine[]): boolean {
   const [firstPlayerLine, ...laterPlayerLines] = playerLines;
   if (!firstPlayerLine || laterPlayerLines.length === 0) return false;
-  if (playerLines.every((line) => line.hasListMarker)) return true;
+  if (FIRST_ITEM_MARKER.test(firstPlayerLine.listMarker)) return true;
   if (!SEVERAL_WORDS.test(firstText)) return false;
-  if (playerLines.every(isListItem)) return true;
-
-  // Among full names, or beside only two others, a line of several words is probably a player too.
-  const hasFullName = playerLines.some(({ text }) => SEVERAL_WORDS.test(text));
-  if (hasFullName || laterPlayerLines.length === 1) return false;
+  if (playerLines.every((line) => line.listMarker !== '')) return true;
 
   const isSeparateBlock =
     firstPlayerLine.followsBlankLine && !laterPlayerLines.some((line) => line.followsBlankLine);
-  return isSeparateBlock || playerLines.every(({ text }) => /\d/.test(text));
+  const hasOnlyFirstNames = !playerLines.some(({ text }) => SEVERAL_WORDS.test(text));
+  const hasDetailsOnEveryLine = playerLines.every(
+    ({ text }) => /\d/.test(text) || isRecord(readHeaderlessRow(text)),
+  );
+  // A player's line can differ from the others in any one of these ways.
+  return [isSeparateBlock, hasOnlyFirstNames, hasDetailsOnEveryLine].filter(Boolean).length > 1;
 }
 
 /** Returns the first line of a list without a header if it is a title, such as "Harbour Hawks". */
 export function findListTitle(lines: readonly RosterLine[]): RosterLine | undefined {
   const [firstLine, ...laterLines] = lines;
   const [secondLine] = laterLines;
-  if (!firstLine || !secondLine || firstLine.hasListMarker) return undefined;
+  if (!firstLine || !secondLine || firstLine.listMarker !== '') return undefined;
 
   // With empty cells after it, the line is a player without a number, unless a blank line follows.
   const cells = splitCells(firstLine.text);

@@ -10,7 +10,8 @@ export type RosterLine = {
   lineNumber: number;
   /** Normalized, and without its list marker. */
   text: string;
-  hasListMarker: boolean;
+  /** For example "1." or "•". Empty if the line has none. */
+  listMarker: string;
   followsBlankLine: boolean;
   /** The label of the section that contains the line. */
   heading?: string;
@@ -20,4 +21,4 @@ export type Entry =
   { type: 'player'; player: RosterPlayer; isKeeper: boolean } | { type: 'error'; message: string };
 
 /** How to read a row such as "Ava, Smith", which may be one player or two. */
-export type AmbiguousRowMode = 'report' | 'join' | 'split' | 'firstCell';
+export type AmbiguousRowMode = 'report' | 'join' | 'joinReversed' | 'split' | 'firstCell';

@@ -1,39 +1,54 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Card, Chip } from '@/components/ui';
+import { ListCard, Notice, SectionHeader } from '@/components/ui';
+import { formatCount } from '@/lib';
 
+import { SelectableRow } from './SelectableRow';
 import type { AmbiguousRowMode } from '../../roster/types';
 
-const OPTIONS: readonly { mode: AmbiguousRowMode; label: string }[] = [
-  { mode: 'join', label: 'First and last name' },
-  { mode: 'split', label: 'Separate players' },
-  { mode: 'firstCell', label: 'Only the first is the player' },
+const OPTIONS: readonly { mode: AmbiguousRowMode; label: string; example: string }[] = [
+  { mode: 'join', label: 'First and last name', example: '“Ava, Smith” is Ava Smith' },
+  { mode: 'joinReversed', label: 'Last name first', example: '“Smith, Ava” is Ava Smith' },
+  { mode: 'split', label: 'Separate players', example: '“Ava, Noah” is two players' },
+  {
+    mode: 'firstCell',
+    label: 'Only the first is the player',
+    example: '“Ava, Jo” is Ava and her parent',
+  },
 ];
 
-type Props = { value: AmbiguousRowMode; onChange: (mode: AmbiguousRowMode) => void };
+type Props = {
+  rowCount: number;
+  value: AmbiguousRowMode;
+  onChange: (mode: AmbiguousRowMode) => void;
+};
 
-export function AmbiguousRowQuestion({ value, onChange }: Props): ReactElement {
+export function AmbiguousRowQuestion({ rowCount, value, onChange }: Props): ReactElement {
   return (
-    <Card className="mt-1 gap-3 p-4">
-      <View>
-        <AppText role="heading" variant="heading">
-          Some lines have several names
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          How should they be read?
-        </AppText>
+    <View className="pt-1">
+      <Notice
+        tone={value === 'report' ? 'warning' : 'info'}
+        icon="help-circle"
+        title={`${formatCount(rowCount, 'line')} with several names`}
+        message="Pick the example that matches your list."
+      />
+      <SectionHeader title="Read as" />
+      <View role="radiogroup" aria-label="Read as">
+        <ListCard>
+          {OPTIONS.map(({ mode, label, example }) => (
+            <SelectableRow
+              key={mode}
+              role="radio"
+              accessibilityLabel={label}
+              title={label}
+              subtitle={example}
+              isSelected={mode === value}
+              onPress={() => onChange(mode)}
+            />
+          ))}
+        </ListCard>
       </View>
-      <View role="radiogroup" className="flex-row flex-wrap gap-2">
-        {OPTIONS.map(({ mode, label }) => (
-          <Chip
-            key={mode}
-            label={label}
-            isSelected={mode === value}
-            onPress={() => onChange(mode)}
-          />
-        ))}
-      </View>
-    </Card>
+    </View>
   );
 }

@@ -8,9 +8,22 @@ import { checkAddPlayers, FREE_PLAYER_LIMIT } from '@/subscription';
 import { getActivePlayers, type Team } from '../../team';
 import { useLimitContext } from '../../team-store';
 
-type Props = { team: Team; selectedCount: number; onEdit: () => void; onAdd: () => void };
+type Props = {
+  team: Team;
+  selectedCount: number;
+  /** Adding before the ambiguous rows are resolved would omit them. */
+  awaitsAnswer: boolean;
+  onEdit: () => void;
+  onAdd: () => void;
+};
 
-export function RosterPreviewFooter({ team, selectedCount, onEdit, onAdd }: Props): ReactElement {
+export function RosterPreviewFooter({
+  team,
+  selectedCount,
+  awaitsAnswer,
+  onEdit,
+  onAdd,
+}: Props): ReactElement {
   const resultingCount = getActivePlayers(team).length + selectedCount;
   const limit = checkAddPlayers(useLimitContext(), team, resultingCount);
   const excessCount = resultingCount - FREE_PLAYER_LIMIT;
@@ -34,7 +47,7 @@ export function RosterPreviewFooter({ team, selectedCount, onEdit, onAdd }: Prop
           label={
             selectedCount === 0 ? 'Add players' : `Add ${formatCount(selectedCount, 'player')}`
           }
-          disabled={selectedCount === 0}
+          disabled={selectedCount === 0 || awaitsAnswer}
           onPress={onAdd}
           className="flex-1"
         />

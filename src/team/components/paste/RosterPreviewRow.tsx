@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
-import { Icon, ListRow, Shirt } from '@/components/ui';
+import { Shirt } from '@/components/ui';
 
+import { SelectableRow } from './SelectableRow';
 import type { PreviewRow } from '../../hooks/use-roster-preview';
 import { formatPlayerLabel } from '../../player-label';
 
@@ -12,26 +12,15 @@ export function RosterPreviewRow({ row, onToggle }: Props): ReactElement {
   const { player, note, isSelected } = row;
   const selectedVariant = player.nonRotating ? 'keeper' : 'field';
   return (
-    <Pressable
+    <SelectableRow
       role="checkbox"
-      aria-checked={isSelected}
-      aria-label={formatPlayerLabel(player, note)}
+      accessibilityLabel={formatPlayerLabel(player, note)}
+      title={player.name}
+      subtitle={note ?? (player.nonRotating ? 'Keeper, stays on' : undefined)}
+      color={isSelected ? 'primary' : 'secondary'}
+      leading={<Shirt player={player} variant={isSelected ? selectedVariant : 'bench'} />}
+      isSelected={isSelected}
       onPress={onToggle}
-      className="active:bg-muted"
-    >
-      <ListRow
-        title={player.name}
-        subtitle={note ?? (player.nonRotating ? 'Keeper, stays on' : undefined)}
-        color={isSelected ? 'primary' : 'secondary'}
-        leading={<Shirt player={player} variant={isSelected ? selectedVariant : 'bench'} />}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={28}
-            color={isSelected ? 'brand' : 'secondary'}
-          />
-        }
-      />
-    </Pressable>
+    />
   );
 }

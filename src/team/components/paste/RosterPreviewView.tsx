@@ -28,7 +28,8 @@ type Props = {
 };
 
 export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props): ReactElement {
-  const { rows, errors, hasAmbiguousRows } = preview;
+  const { rows, errors, ambiguousRowCount } = preview;
+  const hasAmbiguousRows = ambiguousRowCount > 0;
   const selectedPlayers = rows.filter((row) => row.isSelected).map((row) => row.player);
   const areAllSelected = selectedPlayers.length === rows.length;
 
@@ -36,6 +37,7 @@ export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props
     <>
       {hasAmbiguousRows && (
         <AmbiguousRowQuestion
+          rowCount={ambiguousRowCount}
           value={preview.ambiguousRowMode}
           onChange={preview.setAmbiguousRowMode}
         />
@@ -68,6 +70,7 @@ export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props
         <RosterPreviewFooter
           team={team}
           selectedCount={selectedPlayers.length}
+          awaitsAnswer={hasAmbiguousRows && preview.ambiguousRowMode === 'report'}
           onEdit={onEdit}
           onAdd={() => onAdd(selectedPlayers)}
         />
