@@ -12,6 +12,7 @@ export {
   type LimitContext,
   type LimitResult,
 } from './limits';
+export { FREE_GAME_LIMIT_TEXT } from './paywall-text';
 export { isProProduct, PRODUCT_IDS } from './products';
 export { STORE_NAME } from './store-messages';
 export { useEntitlementSync } from './use-entitlement-sync';

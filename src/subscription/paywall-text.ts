@@ -4,13 +4,14 @@ import { FREE_PLAYER_LIMIT } from './limits';
 import type { BillingPeriod, Offer } from './products';
 
 const FREE_PLAN_SUMMARY = `The free plan covers one team of ${FREE_PLAYER_LIMIT} players.`;
+export const FREE_GAME_LIMIT_TEXT = `Free games take up to ${FREE_PLAYER_LIMIT} players`;
 
 export const TEXT_BY_TRIGGER: Record<PaywallTrigger, { headline: string; reason: string }> = {
   playerLimit: { headline: 'Room for the whole squad', reason: FREE_PLAN_SUMMARY },
   teamLimit: { headline: 'Bring all your teams', reason: FREE_PLAN_SUMMARY },
   gameSizeLimit: {
     headline: 'Give everyone a game',
-    reason: `Free games have up to ${FREE_PLAYER_LIMIT} available players.`,
+    reason: `${FREE_GAME_LIMIT_TEXT}.`,
   },
   readOnlyTeam: {
     headline: 'Unlock this team',

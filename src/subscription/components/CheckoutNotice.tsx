@@ -12,7 +12,7 @@ type Props = { notice: StoreMessage; onRetry: (() => void) | undefined };
 export function CheckoutNotice({ notice, onRetry }: Props): ReactElement {
   useAnnouncement(notice);
   return (
-    <View className="min-h-[92px] justify-center">
+    <View className="min-h-[98px] justify-center">
       <Notice {...notice} action={onRetry && { label: 'Retry', onPress: onRetry }} />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, Card, Icon } from '@/components/ui';
-import { checkPlanGame, FREE_PLAYER_LIMIT } from '@/subscription';
+import { checkPlanGame, FREE_GAME_LIMIT_TEXT } from '@/subscription';
 import { formatTeamSubtitle, getActivePlayers, getSport, useLimitContext, type Team } from '@/team';
 
 import { useGameStatus } from '../use-game-status';
@@ -68,9 +68,7 @@ export function TeamCard({ team, isEditing, onDeletePress }: Props): ReactElemen
         <View className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
           <Icon name={isReadOnly ? 'lock-closed' : 'people'} size={15} color="warning" />
           <AppText variant="captionStrong" color="warning" className="flex-1">
-            {isReadOnly
-              ? 'Read-only without Pro'
-              : `Free games take up to ${FREE_PLAYER_LIMIT} players`}
+            {isReadOnly ? 'Read-only without Pro' : FREE_GAME_LIMIT_TEXT}
           </AppText>
         </View>
       )}

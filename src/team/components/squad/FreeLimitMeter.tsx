@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, Card, Icon, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
-import { FREE_PLAYER_LIMIT } from '@/subscription';
+import { FREE_GAME_LIMIT_TEXT, FREE_PLAYER_LIMIT } from '@/subscription';
 
 import { formatFreePlayerCount } from '../../free-limit-text';
 
@@ -21,7 +21,7 @@ export function FreeLimitMeter({ playerCount }: Props): ReactElement {
         tone="warning"
         icon="people"
         title="Over the free limit"
-        message={`Free games take up to ${FREE_PLAYER_LIMIT} players. All ${playerCount} stay in your squad.`}
+        message={`${FREE_GAME_LIMIT_TEXT}. All ${playerCount} stay in your squad.`}
         action={upgradeAction}
       />
     );
