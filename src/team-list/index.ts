@@ -1,1 +1,2 @@
+export { TeamScreen } from './components/TeamScreen';
 export { TeamsScreen } from './components/TeamsScreen';

@@ -1,6 +1,6 @@
 export { NewTeamScreen } from './components/details/NewTeamScreen';
 export { PasteRosterScreen } from './components/paste/PasteRosterScreen';
-export { TeamScreen } from './components/TeamScreen';
+export { TeamEditor } from './components/TeamEditor';
 export { DEMO_SQUAD_SIZE_RANGE, DEMO_TEAM_ID } from './demo-team';
 export { getSport, type GameFormat } from './sports';
 export { formatTeamSubtitle, getActivePlayers, type Player, type Team } from './team';

@@ -137,6 +137,28 @@ describe('the demo card', () => {
   });
 });
 
+describe('deleting a team from its editor', () => {
+  test('returns to a list without the team', async () => {
+    await launchWithTeams([createTeam()]);
+    await pressButton('Open Harbour Hawks');
+    await pressButton('Edit team');
+    await pressButton('Delete');
+    await pressButton('Delete team');
+
+    expect(queryButton('Create your first team')).toBeOnTheScreen();
+  });
+
+  test('works for a read-only team', async () => {
+    await launchWithTeams();
+    await pressButton('Open Tuesday Social');
+    await pressButton('Delete Tuesday Social');
+    await pressButton('Delete team');
+
+    expect(queryButton('Open Harbour Hawks')).toBeOnTheScreen();
+    expect(queryButton('Open Tuesday Social')).toBeNull();
+  });
+});
+
 describe('deleting a team', () => {
   test('Cancel keeps the team', async () => {
     await launchWithTeams();

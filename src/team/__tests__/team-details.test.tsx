@@ -99,7 +99,7 @@ describe('Team editor', () => {
 
     const buttonLabels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
     expect(screen.getByText('Ava')).toBeOnTheScreen();
-    expect(buttonLabels).toEqual(['Back', 'Unlock with Pro']);
+    expect(buttonLabels).toEqual(['Back', 'Delete Tuesday Social', 'Unlock with Pro']);
   });
 });
 

@@ -1,19 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui';
 import { useLimitGuard } from '@/subscription';
 
 import { useForm } from '../../hooks/use-form';
 import { teamDetailsSchema } from '../../input-rules';
 import type { Team } from '../../team';
 import { updateTeamDetails } from '../../team-actions';
+import { EditFooter } from '../EditFooter';
 import { FormSheet } from '../FormSheet';
 import { TeamFields } from './TeamFields';
 
-type Props = { team: Team; onClose: () => void };
+/** Deleting a team also ends its game, so a higher layer supplies the confirmation. */
+export type RenderDeleteSheet = (onCancel: () => void) => ReactElement;
 
-export function EditTeamSheet({ team, onClose }: Props): ReactElement {
+type Props = { team: Team; renderDeleteSheet: RenderDeleteSheet; onClose: () => void };
+
+export function EditTeamSheet({ team, renderDeleteSheet, onClose }: Props): ReactElement {
   const runGuarded = useLimitGuard();
+  const [isDeleting, setIsDeleting] = useState(false);
   const form = useForm(teamDetailsSchema, { name: team.name, sport: team.sport });
 
   function submitTeam(): void {
@@ -23,12 +27,18 @@ export function EditTeamSheet({ team, onClose }: Props): ReactElement {
     runGuarded(() => updateTeamDetails(team.id, details), onClose);
   }
 
+  if (isDeleting) return renderDeleteSheet(() => setIsDeleting(false));
   return (
     <FormSheet
       title={team.isDemo ? 'Try your sport' : 'Edit team'}
       isDirty={form.isDirty}
       onClose={onClose}
-      footer={<Button label="Save" onPress={submitTeam} />}
+      footer={
+        <EditFooter
+          onSave={submitTeam}
+          onDelete={team.isDemo ? undefined : () => setIsDeleting(true)}
+        />
+      }
     >
       <TeamFields form={form} hasNameField={!team.isDemo} />
     </FormSheet>

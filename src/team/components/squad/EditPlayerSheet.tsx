@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
 import { useLimitGuard } from '@/subscription';
 
+import { EditFooter } from '../EditFooter';
 import { DeletePlayerSheet } from './DeletePlayerSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
 import { useForm } from '../../hooks/use-form';
@@ -47,17 +46,7 @@ export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement 
       otherPlayers={getActivePlayers(team).filter(({ id }) => id !== player.id)}
       onSubmit={submitPlayer}
       onClose={onClose}
-      footer={
-        <View className="flex-row gap-2.5">
-          <Button
-            label="Delete"
-            icon="trash-outline"
-            variant="danger"
-            onPress={() => setIsDeleting(true)}
-          />
-          <Button label="Save" onPress={submitPlayer} className="flex-1" />
-        </View>
-      }
+      footer={<EditFooter onSave={submitPlayer} onDelete={() => setIsDeleting(true)} />}
     />
   );
 }

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Button, IconButton, Screen, ScreenHeader, SegmentedControl } from '@/components/ui';
 import { HistoryTab, SeasonTab } from '@/history';
-import { useAppNavigation, type ScreenProps } from '@/navigation';
+import { useAppNavigation } from '@/navigation';
 import { checkEditTeam } from '@/subscription';
 
 import { formatTeamSubtitle, getActivePlayers, type Team } from '../team';
-import { useLimitContext, useTeam } from '../team-store';
+import { useLimitContext } from '../team-store';
+import type { RenderDeleteSheet } from './details/EditTeamSheet';
 import { DemoSquad } from './squad/DemoSquad';
 import { EditableSquad } from './squad/EditableSquad';
 import { ReadOnlySquad } from './squad/ReadOnlySquad';
@@ -21,7 +22,9 @@ const TABS = [
 
 type Tab = (typeof TABS)[number]['value'];
 
-function TeamEditor({ team }: { team: Team }): ReactElement {
+type Props = { team: Team; renderDeleteSheet: RenderDeleteSheet };
+
+export function TeamEditor({ team, renderDeleteSheet }: Props): ReactElement {
   const navigation = useAppNavigation();
   const isReadOnly = checkEditTeam(useLimitContext(), team) !== undefined;
   const [tab, setTab] = useState<Tab>('players');
@@ -70,17 +73,25 @@ function TeamEditor({ team }: { team: Team }): ReactElement {
     );
   }
 
-  const isRenamable = !team.isDemo && !isReadOnly;
+  function renderHeaderButton(): ReactElement | undefined {
+    if (team.isDemo) return undefined;
+    return isReadOnly ? (
+      <IconButton
+        icon="trash-outline"
+        label={`Delete ${team.name}`}
+        onPress={() => setSheet({ type: 'deleteTeam' })}
+      />
+    ) : (
+      <IconButton icon="create-outline" label="Edit team" onPress={openEditTeam} />
+    );
+  }
+
   const header = (
     <View className="gap-3">
       <ScreenHeader
         title={team.name}
         subtitle={formatTeamSubtitle(team)}
-        trailing={
-          isRenamable && (
-            <IconButton icon="create-outline" label="Edit team" onPress={openEditTeam} />
-          )
-        }
+        trailing={renderHeaderButton()}
       />
       <SegmentedControl
         label="Team sections"
@@ -97,14 +108,18 @@ function TeamEditor({ team }: { team: Team }): ReactElement {
       header={header}
       scrollable={false}
       footer={renderFooter()}
-      sheet={sheet && <TeamSheet team={team} sheet={sheet} onClose={() => setSheet(undefined)} />}
+      sheet={
+        sheet && (
+          <TeamSheet
+            team={team}
+            sheet={sheet}
+            renderDeleteSheet={renderDeleteSheet}
+            onClose={() => setSheet(undefined)}
+          />
+        )
+      }
     >
       {renderTab()}
     </Screen>
   );
-}
-
-export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement | undefined {
-  const team = useTeam(route.params.teamId);
-  return team && <TeamEditor team={team} />;
 }
