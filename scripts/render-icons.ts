@@ -1,7 +1,7 @@
 /** Renders the PNG files in assets/ from the logo path and the colour tokens. */
 import { chromium } from '@playwright/test';
 
-import { LOGO_PATH, LOGO_STROKE_WIDTH } from '@/components/ui/logo-path';
+import { LOGO_PATH, LOGO_STROKE_WIDTH } from '@/components/ui/display/logo-path';
 import { COLORS } from '@/theme/colors';
 
 import { findChromium } from './find-chromium';

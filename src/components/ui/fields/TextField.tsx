@@ -3,8 +3,8 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, useThemeColors } from '@/theme';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldError } from './FieldError';
+import { AppText, MAX_FONT_SCALE } from '../display/AppText';
 
 type Props = TextInputProps & {
   label: string;

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import type { ColorToken } from '@/theme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 px-3.5 py-2';
 

@@ -4,11 +4,11 @@ import { Pressable, View } from 'react-native';
 import { clamp } from '@/lib';
 
 import { FieldError } from './FieldError';
-import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
 import { formatNumber, type NumberRange } from './number-entry';
 import { NumberFields } from './NumberFields';
-import { Numeral } from './Numeral';
+import { IconButton } from '../controls/IconButton';
+import { Numeral } from '../display/Numeral';
+import { ListRow } from '../layout/ListRow';
 
 type Props = NumberRange & {
   title: string;

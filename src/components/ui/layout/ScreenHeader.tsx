@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useAppNavigation } from '@/navigation';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { useIsOnScoreboard } from './Scoreboard';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
 
 type Props = {
   title: string;

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import type { ColorToken } from '@/theme';
 
-import { AppText, type TextVariant } from './AppText';
+import { AppText, type TextVariant } from '../display/AppText';
 
 export type Action = { label: string; onPress: () => void; accessibilityLabel?: string };
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Scoreboard } from './Scoreboard';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
+import { Scoreboard } from '../layout/Scoreboard';
 
 type Props = {
   icon: IconName;

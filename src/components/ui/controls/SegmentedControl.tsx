@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 
 type Props<Value> = {
   /** Names the group for screen readers. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { useIsOnScoreboard } from './Scoreboard';
+import { Icon, type IconName } from '../display/Icon';
+import { useIsOnScoreboard } from '../layout/Scoreboard';
 
 type Props = { icon: IconName; label: string; onPress: () => void; disabled?: boolean };
 

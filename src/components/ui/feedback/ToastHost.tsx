@@ -3,12 +3,12 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { CONTENT_COLUMN_CLASS } from './Screen';
-import { TextButton, type Action } from './TextButton';
 import { STYLE_BY_TONE, type Tone } from './tones';
-import { TouchBlocker } from './TouchBlocker';
+import { TextButton, type Action } from '../controls/TextButton';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { CONTENT_COLUMN_CLASS } from '../layout/Screen';
+import { TouchBlocker } from '../layout/TouchBlocker';
 
 /** Keeps the toast above a screen's footer, so that it never covers the main action. */
 const FOOTER_CLEARANCE = 90;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { TextButton, type Action } from './TextButton';
+import { TextButton, type Action } from '../controls/TextButton';
+import { AppText } from '../display/AppText';
 
 type Props = { title: string; detail?: string; action?: Action };
 

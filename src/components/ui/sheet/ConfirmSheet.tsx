@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
 
 type Props = {
   title: string;

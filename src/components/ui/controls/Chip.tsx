@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 type Props = { label: string; isSelected: boolean; onPress: () => void; icon?: IconName };
 

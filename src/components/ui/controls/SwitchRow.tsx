@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useThemeColors } from '@/theme';
 
-import type { IconName } from './Icon';
-import { ListRow } from './ListRow';
+import type { IconName } from '../display/Icon';
+import { ListRow } from '../layout/ListRow';
 
 type Props = {
   title: string;

@@ -3,8 +3,8 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useThemeColors, type ColorToken } from '@/theme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 type Variant = 'primary' | 'accent' | 'secondary' | 'danger' | 'scoreboard';
 type Size = 'regular' | 'small' | 'square';

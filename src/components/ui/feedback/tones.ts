@@ -1,6 +1,6 @@
 import type { ColorToken } from '@/theme';
 
-import type { IconName } from './Icon';
+import type { IconName } from '../display/Icon';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 

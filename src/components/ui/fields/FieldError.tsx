@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { useAnnouncement } from './use-announcement';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { useAnnouncement } from '../feedback/use-announcement';
 
 type Props = { message: string };
 

@@ -6,10 +6,10 @@ import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetHeader } from './SheetHeader';
-import { hideToast } from './ToastHost';
-import { TouchBlocker } from './TouchBlocker';
 import { useBackOverride } from './use-back-override';
 import { useSheetDrag } from './use-sheet-drag';
+import { hideToast } from '../feedback/ToastHost';
+import { TouchBlocker } from '../layout/TouchBlocker';
 
 const FADE_IN = FadeIn.duration(120);
 const FADE_OUT = FadeOut.duration(120);

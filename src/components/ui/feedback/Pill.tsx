@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { STYLE_BY_TONE, type Tone } from './tones';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 type Props = { label: string; tone?: Tone; icon?: IconName };
 

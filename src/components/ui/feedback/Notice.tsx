@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { TextButton, type Action } from './TextButton';
 import { STYLE_BY_TONE, type Tone } from './tones';
+import { TextButton, type Action } from '../controls/TextButton';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 type Props = { title: string; message?: string; tone?: Tone; icon?: IconName; action?: Action };
 

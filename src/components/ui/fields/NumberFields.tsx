@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { parseNumberTexts, splitNumber, type NumberRange, type NumberTexts } from './number-entry';
 import { TextField } from './TextField';
+import { Button } from '../controls/Button';
 
 type Props = NumberRange & {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Shirt, type ShirtVariant } from './Shirt';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Shirt, type ShirtVariant } from '../display/Shirt';
 
 export type PlayerOption = {
   player: { id: string; name: string; number?: number };

@@ -3,8 +3,8 @@ import { View, type Text } from 'react-native';
 
 import { useServices } from '@/services';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
 
 /** Outlasts the sheet's slide, because a screen reader cannot focus a view that is off screen. */
 const FOCUS_DELAY_MS = 300;
