@@ -16,13 +16,17 @@ const SPEECH_DELAY_MS = 1000;
 /** Android parses the value as a bare language subtag, so it must not have a region. */
 const SPEECH_LANGUAGE = 'en';
 
-function configureAudioMode(): Promise<void> {
-  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-}
-
 export function createAudioService(): AudioService {
   const playersByAsset = new Map<number, AudioPlayer>();
   const speechTimeoutIds = new Set<ReturnType<typeof setTimeout>>();
+  let isAudioModeSet = false;
+
+  // On Android, every setAudioModeAsync turns the speakerphone on, which can reroute a phone call.
+  async function ensureAudioMode(): Promise<void> {
+    if (isAudioModeSet) return;
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    isAudioModeSet = true;
+  }
 
   function loadPlayer(asset: number): AudioPlayer {
     // By default, iOS deactivates the audio session 100 ms after the sound, which ends the speech.
@@ -34,8 +38,8 @@ export function createAudioService(): AudioService {
 
   async function playSound(type: CueType): Promise<void> {
     const player = loadPlayer(SOUND_ASSETS[type]);
-    player.muted = false;
-    await configureAudioMode();
+    player.volume = 1;
+    await ensureAudioMode();
     // The two tolerances default to infinity on iOS.
     await player.seekTo(0, 0, 0);
     player.play();
@@ -53,13 +57,13 @@ export function createAudioService(): AudioService {
     for (const timeoutId of speechTimeoutIds) clearTimeout(timeoutId);
     speechTimeoutIds.clear();
     // A sound that the background interrupted resumes in the foreground, even after pause().
-    for (const player of playersByAsset.values()) player.muted = true;
+    for (const player of playersByAsset.values()) player.volume = 0;
     await Speech.stop();
   }
 
   return {
     async prepareCues() {
-      await configureAudioMode();
+      await ensureAudioMode();
       for (const asset of Object.values(SOUND_ASSETS)) loadPlayer(asset);
       // Android starts its speech engine on the first call, which can take seconds.
       await Speech.getAvailableVoicesAsync();

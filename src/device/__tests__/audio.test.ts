@@ -43,6 +43,25 @@ test('plays in silent mode and mixes with music', async () => {
   });
 });
 
+test('sets the audio mode once for all cues', async () => {
+  const audio = createAudioService();
+  await audio.prepareCues();
+
+  await audio.playCue('warning', 'Prepare subs');
+
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('sets the audio mode again after a failure', async () => {
+  const audio = createAudioService();
+  setAudioModeAsync.mockRejectedValueOnce(new Error('Session unavailable'));
+  await expect(audio.prepareCues()).rejects.toThrow();
+
+  await audio.playCue('warning', 'Prepare subs');
+
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(2);
+});
+
 test('speaks in English 1 s after the sound starts', async () => {
   await createAudioService().playCue('warning', 'Prepare subs');
 
@@ -99,7 +118,7 @@ test('stopCues mutes the sound and discards speech that has not started', async 
   await audio.stopCues();
   jest.runAllTimers();
 
-  expect(getFirstPlayer().muted).toBe(true);
+  expect(getFirstPlayer().volume).toBe(0);
   expect(getSpokenTexts()).toEqual([]);
 });
 
@@ -110,7 +129,7 @@ test('a cue after stopCues is not muted', async () => {
 
   await audio.playCue('warning', 'Prepare subs');
 
-  expect(getFirstPlayer().muted).toBe(false);
+  expect(getFirstPlayer().volume).toBe(1);
 });
 
 test('prepareCues creates each player once', async () => {
