@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { AlertPermission, AlertScheduler } from '@/services';
 
+import { recordPromptRefusal } from './hint-store';
 import { ignoreRejection } from './ignore-rejection';
 
 /** permission is undefined until it has been read. It is not stored: the system owns it. */
@@ -26,6 +27,10 @@ export function refreshPermission(scheduler: AlertScheduler): Promise<AlertPermi
   return storePermission(scheduler.getPermission());
 }
 
-export function requestPermission(scheduler: AlertScheduler): Promise<AlertPermission | undefined> {
-  return storePermission(scheduler.requestPermission());
+export async function requestPermission(
+  scheduler: AlertScheduler,
+): Promise<AlertPermission | undefined> {
+  const permission = await storePermission(scheduler.requestPermission());
+  if (permission !== undefined && permission !== 'granted') recordPromptRefusal();
+  return permission;
 }

@@ -10,7 +10,6 @@ import {
   getPeriodEndSec,
   getPeriodLabel,
   getPlannedRotations,
-  getPlayer,
   isFastForwarding,
   isRehearsal,
 } from '@/game-state';
@@ -64,7 +63,7 @@ function formatBreakChanges(game: Game, breakTimeSec: number): string {
   const sentences: string[] = [];
   const keeperSwap = getPendingKeeperSwap(game);
   if (keeperSwap?.atSec === breakTimeSec) {
-    sentences.push(`${formatPlayerName(game, getPlayer(game, keeperSwap.incomingId))} in goal.`);
+    sentences.push(`${formatPlayerName(game, keeperSwap.incomingId)} in goal.`);
   }
   const rotation = getPlannedRotations(game).find(({ dueSec }) => dueSec === breakTimeSec);
   if (rotation) sentences.push(formatPairs(game, rotation));

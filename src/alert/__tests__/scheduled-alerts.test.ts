@@ -146,7 +146,7 @@ describe('text', () => {
     ];
     const game = createRunningGame({ players, onFieldCount: 1 });
 
-    expect(getBody(game, 'rotation-1')).toBe('Sam (9) on for Sam (4).');
+    expect(getBody(game, 'rotation-1')).toBe('Sam #9 on for Sam #4.');
   });
 
   test('the due time follows a clock that counts down', () => {

@@ -23,7 +23,7 @@ function getExpectedAlerts(): ScheduledAlert[] {
 function startAlertSchedule(scheduler: AlertScheduler): () => void {
   const { updateSchedule, resetSchedule } = createScheduleReconciler(scheduler, getExpectedAlerts);
 
-  // While the app is away, the permission and the system time can change and alarms can be lost.
+  // In the background, the permission and the system time can change and alarms can be lost.
   function syncWithSystem(): void {
     void refreshPermission(scheduler);
     resetSchedule();
@@ -37,7 +37,7 @@ function startAlertSchedule(scheduler: AlertScheduler): () => void {
   ];
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') syncWithSystem();
-    // A schedule that was cut to the alert limit is topped up before JavaScript stops.
+    // A schedule that was truncated at the alert limit is extended before JavaScript stops.
     else updateSchedule();
   });
   return () => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { assignHintToGame, refreshPermission, requestPermission } from '@/alert';
+import { assignHintToGame, refreshPermission, requestPermission, useAlertHintStore } from '@/alert';
 import { showToast } from '@/components/ui';
 import { type AlertScheduler, useServices } from '@/services';
 
@@ -15,7 +15,7 @@ const PROMPT_DELAY_MS = 400;
 
 async function ensurePermission(scheduler: AlertScheduler, gameId: string): Promise<void> {
   let permission = await refreshPermission(scheduler);
-  if (permission === 'requestable') {
+  if (permission === 'requestable' && !useAlertHintStore.getState().isPromptRefused) {
     showToast({ title: PERMISSION_EXPLANATION, tone: 'info' });
     await new Promise((resolve) => setTimeout(resolve, PROMPT_DELAY_MS));
     permission = await requestPermission(scheduler);

@@ -141,8 +141,8 @@ describe('outputs', () => {
   });
 
   test('only the vibration and the highlight occur when sound is off', async () => {
-    updatePreferences({ sound: false });
     const { audio, vibration } = await launchBeforeWarning();
+    updatePreferences({ sound: false });
 
     await advanceTime(1);
 
@@ -152,8 +152,8 @@ describe('outputs', () => {
   });
 
   test('screen readers get the names even when sound is off', async () => {
-    updatePreferences({ sound: false });
     await launchBeforeWarning();
+    updatePreferences({ sound: false });
 
     await advanceTime(1);
 

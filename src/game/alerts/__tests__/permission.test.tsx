@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { launchWithPermission } from '@tests/support/alert-driver';
-import {
-  advanceTime,
-  flushEffects,
-  pressButton,
-  relaunchApp,
-  suspendApp,
-} from '@tests/support/app-driver';
+import { advanceTime, pressButton, relaunchApp, suspendApp } from '@tests/support/app-driver';
 import { createReadyGame, createRunningGame } from '@tests/support/game-builders';
 import { getClock, getToast } from '@tests/support/game-driver';
 
@@ -22,6 +16,11 @@ function launchFirstGame(promptResult = 'granted') {
 
 async function kickOff() {
   await pressButton('Start');
+  await advanceTime(1);
+}
+
+async function startSecondGame() {
+  act(() => setActiveGame(createRunningGame({ id: 'game-2', nowMs: Date.now() })));
   await advanceTime(1);
 }
 
@@ -79,17 +78,38 @@ describe('the first kick-off', () => {
 
     expect(alertScheduler.getPendingAlerts()).toHaveLength(6);
   });
+});
 
-  test('is the only prompt of the game, even if the system would allow another', async () => {
-    const { alertScheduler } = await launchFirstGame('requestable');
+describe('a refused prompt that the system would show again', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchFirstGame('requestable');
+  });
+
+  test('is not repeated at kick-off', async () => {
+    await pressButton('Allow notifications');
+
     await kickOff();
 
-    await pressButton('Pause');
-    await pressButton('Resume');
-    await suspendApp(5);
+    expect(services.alertScheduler.getPromptCount()).toBe(1);
+  });
+
+  test('is not repeated after a relaunch during the game', async () => {
+    await kickOff();
+
+    await relaunchApp({ services });
     await advanceTime(1);
 
-    expect(alertScheduler.getPromptCount()).toBe(1);
+    expect(services.alertScheduler.getPromptCount()).toBe(1);
+  });
+
+  test('is not repeated in the next game', async () => {
+    await kickOff();
+
+    await startSecondGame();
+
+    expect(services.alertScheduler.getPromptCount()).toBe(1);
   });
 });
 
@@ -129,8 +149,7 @@ describe('after a denial', () => {
   });
 
   test('the next game does not show the hint', async () => {
-    act(() => setActiveGame(createRunningGame({ id: 'game-2', nowMs: Date.now() })));
-    await flushEffects();
+    await startSecondGame();
 
     expect(screen.queryByText(HINT_TITLE)).toBeNull();
   });

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { dismissHint, requestPermission, useAlertHintStore, useAlertPermission } from '@/alert';
-import { AppText, Icon, TextButton } from '@/components/ui';
+import { AppText, Icon, TextButton, useAnnouncement } from '@/components/ui';
 import { useServices } from '@/services';
 
 import { useGameStore } from '../../game-store';
 import { selectGameIdInPlay } from '../game-selectors';
 import { PERMISSION_EXPLANATION } from '../use-kick-off-permission';
+
+const DENIED_TITLE = 'Notifications are off';
 
 /** Explains the prompt that follows kick-off, and lets the user answer it beforehand. */
 function PermissionExplanation(): ReactElement {
@@ -29,13 +31,14 @@ function PermissionExplanation(): ReactElement {
 
 function PermissionDeniedHint(): ReactElement {
   const { alertScheduler } = useServices();
+  useAnnouncement(DENIED_TITLE);
   return (
     <View className="mt-2.5 flex-row gap-3 rounded-tile bg-warning-tint px-3.5 pt-3">
       <Icon name="notifications-off" size={22} color="warning" />
       <View className="flex-1">
-        <View accessible aria-live="polite">
+        <View accessible>
           <AppText variant="strong" color="warning">
-            Notifications are off
+            {DENIED_TITLE}
           </AppText>
           <AppText variant="caption" color="warning">
             Keep Evenbench open to hear warnings.
@@ -63,6 +66,8 @@ export function NotificationHint(): ReactElement | null {
   const gameIdInPlay = useGameStore(selectGameIdInPlay);
 
   if (permission === undefined || permission === 'granted') return null;
-  if (isBeforeKickOff) return permission === 'requestable' ? <PermissionExplanation /> : null;
+
+  const isPromptPending = permission === 'requestable' && !hint.isPromptRefused;
+  if (isBeforeKickOff) return isPromptPending ? <PermissionExplanation /> : null;
   return hint.gameId === gameIdInPlay && !hint.isDismissed ? <PermissionDeniedHint /> : null;
 }
