@@ -72,6 +72,14 @@ test.describe('a double tap', () => {
 
     await expect(page.getByRole('timer')).toHaveText('0:40');
   });
+
+  test('on −10s in a break rewinds twice', async ({ app, page }) => {
+    await launchGame(app, createHalfTimeGame, { hasKeeper: false });
+
+    await doubleTapButton(page, 'Rewind 10 seconds');
+
+    await expect(page.getByRole('timer')).toHaveText('19:40');
+  });
 });
 
 test.describe('on a 360×640 phone with 7 pairs', () => {

@@ -2,12 +2,25 @@ import {
   createFullTimeGame,
   createHalfTimeGame,
   createPausedGame,
+  createPlayer,
   createReadyGame,
   createRunningGame,
 } from '@tests/support/game-builders';
 
 import { test } from '../support/fixtures';
 import { chooseMenuItem, LARGE_GAME_OPTIONS, launchGame } from '../support/game';
+
+const FULL_NAMES = [
+  'Charlotte Wilson',
+  'Charlotte Brown',
+  'Ben Okafor',
+  'Isabella Rossi',
+  'Mary Jane',
+  'Jack Nguyen',
+  'Christopher Lee',
+  'Mia Papadopoulos',
+  'Harrison Ford-Smith',
+];
 
 test('before kick-off and rehearsal', async ({ app }) => {
   await launchGame(app, createReadyGame);
@@ -72,6 +85,8 @@ test('player sheets', async ({ app }) => {
   await app.captureScreen('game-late-arrival', 'Ruby has arrived');
   await app.pressButton('Close');
   await app.captureScreen('game-not-playing', 'Not here');
+  await chooseMenuItem(app, 'Late or returning player');
+  await app.captureScreen('game-arrival-sheet', 'Who’s ready to play?');
 });
 
 test('menu sheets @layout', async ({ app }) => {
@@ -123,7 +138,7 @@ test('full time', async ({ app }) => {
   await app.captureScreen('game-full-time', 'End game');
 });
 
-test('bench display', async ({ app }) => {
+test('bench display @layout', async ({ app }) => {
   await launchGame(app, createRunningGame, { elapsedSec: 740 });
   await chooseMenuItem(app, 'Bench display');
   await app.captureScreen('bench-display-running', 'Tick off automatically');
@@ -138,6 +153,16 @@ test('bench display with one overdue pair', async ({ app }) => {
   await launchGame(app, createRunningGame, { elapsedSec: 440, playerCount: 6, followsPlan: false });
   await chooseMenuItem(app, 'Bench display');
   await app.captureScreen('bench-display-overdue', 'Tick off automatically');
+});
+
+test('full names @layout', async ({ app }) => {
+  const players = FULL_NAMES.map((name, index) =>
+    createPlayer(name, { number: index + 7, position: index < 6 ? 'field' : 'bench' }),
+  );
+  await launchGame(app, createRunningGame, { elapsedSec: 140, players });
+  await app.captureScreen('game-full-names', 'Charlotte W');
+  await chooseMenuItem(app, 'Bench display');
+  await app.captureScreen('bench-display-full-names', 'Tick off automatically');
 });
 
 test('seven pairs, long names and a four-hour clock @layout', async ({ app }) => {

@@ -1,9 +1,11 @@
 /** The commands that more than one control issues. */
+import { formatPlayerName } from '@/alert';
 import {
   type ClockReading,
   completeRotationOnTime,
-  getPlayer,
   isCatchUpNeeded,
+  type LineupPlayer,
+  markPlayerAvailable,
   markPlayerOut,
   type NextRotation,
   type PlayerExit,
@@ -14,7 +16,7 @@ import {
 import { formatDuration } from '@/lib';
 
 import { applyChangeWithoutUndo } from './lineup-change';
-import { formatExitTitle } from './text/player-text';
+import { formatArrivalTitle, formatExitTitle } from './text/player-text';
 import type { GameController } from './use-game-controller';
 
 export function openRotationSheet(controller: GameController, { rotation }: NextRotation): void {
@@ -43,10 +45,17 @@ export function changeKeeper(
 }
 
 export function removePlayer(controller: GameController, exit: PlayerExit): void {
-  const { name } = getPlayer(controller.game, exit.playerId);
+  const name = formatPlayerName(controller.game, exit.playerId);
   controller.applyChangeAfterCatchUp(
     (game, nowMs) => markPlayerOut(game, exit, nowMs),
     formatExitTitle(name, exit.reason),
+  );
+}
+
+export function addPlayer(controller: GameController, { id, outReason }: LineupPlayer): void {
+  controller.applyChangeAfterCatchUp(
+    (game, nowMs) => markPlayerAvailable(game, id, nowMs),
+    formatArrivalTitle(formatPlayerName(controller.game, id), outReason),
   );
 }
 

@@ -21,7 +21,7 @@ export type GameActionId =
   | 'undo'
   | 'endGame';
 
-export type GameControls = {
+type GameControls = {
   /** Left to right: the clock, the tick-off, then ×10 or Undo. The order holds in every state. */
   actionIds: GameActionId[];
   /** The action that the coach most likely needs next. */
@@ -57,4 +57,10 @@ export function getGameControls(game: Game, nowMs: number): GameControls {
     return { actionIds: ['startPeriod', ...tickOffIds, 'undo'], mainActionId };
   }
   return { actionIds: ['resume', ...tickOffIds, 'fastForward'], mainActionId: 'resume' };
+}
+
+/** Returns false while play needs nothing from the coach, so that no button is highlighted. */
+export function isActionDue(actionId: GameActionId, game: Game, nowMs: number): boolean {
+  if (actionId === 'complete') return getNextRotation(game, nowMs)?.phase !== 'upcoming';
+  return actionId !== 'pause';
 }

@@ -1,6 +1,8 @@
+import type { Side } from '@/components/plan';
 import {
   type ClockReading,
   type Game,
+  getLineup,
   getNextRotation,
   getOverdueRotations,
   isCatchUpNeeded,
@@ -13,7 +15,9 @@ import {
 export type GameSheet =
   | { type: 'menu' }
   | { type: 'player'; playerId: string }
-  | { type: 'substitute'; playerId: string }
+  /** side is the move that playerId makes. */
+  | { type: 'substitute'; playerId: string; side: Side }
+  | { type: 'arrival' }
   | { type: 'halfTimeKeeper' }
   /** With outReason, the keeper also leaves the game. */
   | { type: 'newKeeper'; keeperId: string; outReason?: OutReason }
@@ -28,7 +32,7 @@ export type GameSheet =
   | { type: 'cancelGame' };
 
 /** A sheet that opens unprompted. Once dismissed, it opens again only under another key. */
-export type GamePrompt = { key: string; sheet: GameSheet };
+type GamePrompt = { key: string; sheet: GameSheet };
 
 export function getGamePrompt(game: Game, nowMs: number): GamePrompt | undefined {
   if (isCatchUpNeeded(game, nowMs)) {
@@ -48,7 +52,12 @@ export function isSheetApplicable(sheet: GameSheet, game: Game, nowMs: number): 
         getNextRotation(game, nowMs)?.rotation.id === sheet.rotationId &&
         !isCatchUpNeeded(game, nowMs)
       );
-    case 'substitute':
+    case 'substitute': {
+      // A catch-up or an automatic tick-off can make the move, which the sheet would then reverse.
+      const players = getLineup(game)[sheet.side === 'off' ? 'field' : 'bench'];
+      return !isPlayOver(game) && players.some(({ id }) => id === sheet.playerId);
+    }
+    case 'arrival':
     case 'newKeeper':
       return !isPlayOver(game);
     case 'endPeriod':

@@ -5,14 +5,23 @@ const MAX_COLUMN_WIDTH = 640;
 const COLUMN_MARGIN = 20;
 /** Below this height, the clock and the next rotation shrink so that both fit without scrolling. */
 const MIN_REGULAR_HEIGHT = 740;
+const MIN_LARGE_HEIGHT = 1000;
 
-type LayoutMetrics = { contentWidth: number; isCompact: boolean; fontScale: number };
+/** A small phone, a regular phone or a tablet in portrait orientation. */
+export type SizeClass = 'compact' | 'regular' | 'large';
+
+type LayoutMetrics = { contentWidth: number; sizeClass: SizeClass; fontScale: number };
+
+function getSizeClass(width: number, height: number): SizeClass {
+  if (height < MIN_REGULAR_HEIGHT) return 'compact';
+  return height >= MIN_LARGE_HEIGHT && width >= MAX_COLUMN_WIDTH ? 'large' : 'regular';
+}
 
 export function useLayoutMetrics(): LayoutMetrics {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     contentWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * COLUMN_MARGIN,
-    isCompact: height < MIN_REGULAR_HEIGHT,
+    sizeClass: getSizeClass(width, height),
     fontScale,
   };
 }

@@ -11,7 +11,7 @@ import { type GameTransition, setActiveGame } from './game-store';
 import { formatGameChange } from './text/change-text';
 import { readLiveGame } from './use-live-game';
 
-type AppliedChange = { before: Game; after: Game; nowMs: number };
+type AppliedChange = { after: Game; nowMs: number; message: string | undefined };
 
 /** Returns undefined if there is no active game or transition does not apply to it. */
 function applyTransition(transition: GameTransition): AppliedChange | undefined {
@@ -23,7 +23,7 @@ function applyTransition(transition: GameTransition): AppliedChange | undefined 
   if (after === before) return undefined;
 
   setActiveGame(after);
-  return { before, after, nowMs };
+  return { after, nowMs, message: formatGameChange(before, after, nowMs) };
 }
 
 /**
@@ -38,8 +38,7 @@ export function undoLineupChange(description: string): void {
     showToast({ title: `It’s too late to undo ${description}`, tone: 'warning' });
     return;
   }
-  const message = formatGameChange(change.before, change.after);
-  showToast({ title: `Undid ${description}`, message, tone: 'info' });
+  showToast({ title: `Undid ${description}`, message: change.message, tone: 'info' });
 }
 
 /** Moves the latest tick-off, which was late, to its due time. */
@@ -48,8 +47,9 @@ export function backdateTickOff(): void {
 }
 
 function getToastAction({ after, nowMs }: AppliedChange): ToastContent['action'] {
-  if (canBackdateRotation(after, nowMs))
+  if (canBackdateRotation(after, nowMs)) {
     return { label: 'It happened on time', onPress: backdateTickOff };
+  }
 
   const description = getUndoDescription(after, nowMs);
   if (description === undefined) return undefined;
@@ -61,13 +61,12 @@ export function applyLineupChange(transition: GameTransition, title: string): bo
   const change = applyTransition(transition);
   if (!change) return false;
 
-  const message = formatGameChange(change.before, change.after);
-  showToast({ title, message, action: getToastAction(change) });
+  showToast({ title, message: change.message, action: getToastAction(change) });
   return true;
 }
 
 /** Like applyLineupChange, for a transition that adds no undo entry. */
 export function applyChangeWithoutUndo(transition: GameTransition, title: string): void {
   const change = applyTransition(transition);
-  if (change) showToast({ title, message: formatGameChange(change.before, change.after) });
+  if (change) showToast({ title, message: change.message });
 }

@@ -94,6 +94,20 @@ describe('with one overdue rotation', () => {
     expect(screen.getByRole('button', { name: 'Ava, Played 5:00' })).toBeOnTheScreen();
   });
 
+  test('an unplanned sub is dropped when the answer has already moved the player', async () => {
+    await choosePlayerAction('Ava', 'Sub off now');
+
+    await pressButton('It happened on time');
+
+    expect(screen.queryByText(/^Who .* for Ava/)).not.toBeOnTheScreen();
+  });
+
+  test('the warning for the following rotation opens the question', async () => {
+    await suspendApp(155);
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
   test('ending the game counts the answer in the summary', async () => {
     await chooseMenuItem('End game');
     await pressButton('It happened on time');

@@ -106,6 +106,23 @@ describe('Set clock', () => {
     expect(getPlayerTile('Ava')).toHaveTextContent(/12:00/);
   });
 
+  test('preselects the next period in a break', async () => {
+    await launchGame(createRunningGame, { playerCount: 5, elapsedSec: 1200, countDown: true });
+    await chooseMenuItem('Set clock');
+
+    await submitClock('17', '0');
+
+    expect(getPlayerTile('Ava')).toHaveTextContent(/23:00/);
+  });
+
+  test('states the start time of a later period when counting up', async () => {
+    await launchGame(createRunningGame, { playerCount: 5, elapsedSec: 1300 });
+
+    await chooseMenuItem('Set clock');
+
+    expect(screen.getByText(/2nd half counts on from 20:00/)).toBeOnTheScreen();
+  });
+
   test('refuses a time after the end of the game', async () => {
     await launchGame(createRunningGame);
     await chooseMenuItem('Set clock');

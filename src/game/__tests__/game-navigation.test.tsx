@@ -47,6 +47,17 @@ describe('ending a game', () => {
   });
 });
 
+test('"Open game" from the plan keeps a rehearsal running', async () => {
+  await launchGame(createReadyGame);
+  await pressButton('Rehearse ×10');
+  await chooseMenuItem('View plan');
+  await advanceTime(27);
+
+  await pressButton('Open game');
+
+  expect(getClock()).toHaveTextContent('4:30');
+});
+
 describe('the live game card', () => {
   test('counts down to the next subs', async () => {
     await launchGame(createRunningGame, { elapsedSec: 138 });

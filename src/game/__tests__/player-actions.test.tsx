@@ -7,6 +7,7 @@ import {
   createRunningGame,
 } from '@tests/support/game-builders';
 import {
+  chooseMenuItem,
   choosePlayerAction,
   getPlayerNames,
   getToast,
@@ -65,6 +66,14 @@ describe('a lineup change', () => {
 
   test('puts a late arrival on the bench', async () => {
     await choosePlayerAction('Ruby', 'Ruby has arrived');
+
+    expect(getPlayerNames('on the bench')).toEqual(['Kai', 'Isla', 'Finn', 'Ruby']);
+  });
+
+  test('puts a late arrival on the bench from the menu', async () => {
+    await chooseMenuItem('Late or returning player');
+
+    await pressButton('Ruby, Not here');
 
     expect(getPlayerNames('on the bench')).toEqual(['Kai', 'Isla', 'Finn', 'Ruby']);
   });

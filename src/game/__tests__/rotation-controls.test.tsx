@@ -26,17 +26,17 @@ describe('the next rotation', () => {
     await launchGame(createRunningGame);
 
     expect(
-      screen.getByLabelText(/Kai on for Ava, Isla on for Noah, Finn on for Mia$/),
+      screen.getByLabelText(/Kai on for Ava. Isla on for Noah. Finn on for Mia.$/),
     ).toBeOnTheScreen();
   });
 
-  test('gives way to "No more subs" after the last rotation', async () => {
+  test('is replaced by "No more subs" after the last rotation', async () => {
     await launchGame(createRunningGame, { elapsedSec: 2200, followsPlan: true });
 
     expect(screen.getByText('No more subs')).toBeOnTheScreen();
   });
 
-  test('gives way to "No bench players" without a bench', async () => {
+  test('is replaced by "No bench players" without a bench', async () => {
     await launchGame(createRunningGame, { playerCount: 5 });
 
     expect(screen.getByText('No bench players')).toBeOnTheScreen();
@@ -143,7 +143,7 @@ describe('changing the next rotation', () => {
 
     await pressButton(/^Leo, Played/);
 
-    expect(screen.getByLabelText(/at 5:00. Kai on for Leo, Isla on for Noah/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/at 5:00. Kai on for Leo. Isla on for Noah/)).toBeOnTheScreen();
   });
 
   test('exchanges partners when the chosen player is in another pair', async () => {
@@ -151,7 +151,7 @@ describe('changing the next rotation', () => {
 
     await pressButton(/^Isla, Played/);
 
-    expect(screen.getByLabelText(/Isla on for Ava, Kai on for Noah/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Isla on for Ava. Kai on for Noah/)).toBeOnTheScreen();
   });
 
   test('skips it without changing the lineup', async () => {
@@ -161,7 +161,7 @@ describe('changing the next rotation', () => {
     expect(getPlayerNames('on the bench')).toEqual(['Kai', 'Isla', 'Finn']);
   });
 
-  test('gives way to the catch-up question when rotations pass meanwhile', async () => {
+  test('is replaced by the catch-up question when rotations pass meanwhile', async () => {
     await suspendApp(500);
 
     expect(screen.getByText('Did these subs happen?')).toBeOnTheScreen();

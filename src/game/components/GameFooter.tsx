@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
-import { getNextRotation } from '@/game-state';
 
-import { type GameActionId, getGameControls } from '../game-controls';
+import { type GameActionId, getGameControls, isActionDue } from '../game-controls';
 import { useGameActions } from '../use-game-actions';
 import type { GameController } from '../use-game-controller';
 
@@ -22,12 +21,8 @@ export function GameFooter({ controller }: Props): ReactElement {
   const actions = useGameActions(controller);
   const { actionIds, mainActionId } = getGameControls(game, nowMs);
   const hasSquareClockButton = actionIds.includes('pause');
-  const hasRoomForIcons = actionIds.length === 2 || hasSquareClockButton;
-
-  // While play needs nothing from the coach, no button draws the eye.
-  const isEarlyTickOff =
-    mainActionId === 'complete' && getNextRotation(game, nowMs)?.phase === 'upcoming';
-  const primaryActionId = isEarlyTickOff || mainActionId === 'pause' ? undefined : mainActionId;
+  const canFitIcons = actionIds.length === 2 || hasSquareClockButton;
+  const primaryActionId = isActionDue(mainActionId, game, nowMs) ? mainActionId : undefined;
 
   return (
     <View className="flex-row gap-2">
@@ -38,7 +33,7 @@ export function GameFooter({ controller }: Props): ReactElement {
           <Button
             key={actionId}
             {...action}
-            icon={width === 'square' || hasRoomForIcons ? icon : undefined}
+            icon={width === 'square' || canFitIcons ? icon : undefined}
             size={width === 'square' ? 'square' : 'regular'}
             variant={actionId === primaryActionId ? 'primary' : 'secondary'}
             className={width === 'flexible' ? 'shrink grow' : ''}

@@ -17,19 +17,24 @@ import { OpenSheet } from './OpenSheet';
 function GameView(liveGame: LiveGame): ReactElement {
   const controller = useGameController(liveGame);
   const { sheet } = controller;
+  // The header has no guard, because repeated taps on −10s and +10s are deliberate.
+  const guard = <DoubleTapGuard controller={controller} />;
   return (
-    <>
-      <Screen
-        headerSurface="scoreboard"
-        header={<GameHeader controller={controller} />}
-        scrollable={false}
-        footer={<GameFooter controller={controller} />}
-        sheet={sheet && <OpenSheet controller={controller} sheet={sheet} />}
-      >
-        <GameContent controller={controller} />
-      </Screen>
-      <DoubleTapGuard controller={controller} />
-    </>
+    <Screen
+      headerSurface="scoreboard"
+      header={<GameHeader controller={controller} />}
+      scrollable={false}
+      footer={
+        <>
+          <GameFooter controller={controller} />
+          {guard}
+        </>
+      }
+      sheet={sheet && <OpenSheet controller={controller} sheet={sheet} />}
+    >
+      <GameContent controller={controller} />
+      {guard}
+    </Screen>
   );
 }
 

@@ -10,6 +10,7 @@ import { EndGameSheet } from './menu/EndGameSheet';
 import { EndPeriodSheet } from './menu/EndPeriodSheet';
 import { GameMenuSheet } from './menu/GameMenuSheet';
 import { SetClockSheet } from './menu/SetClockSheet';
+import { ArrivalSheet } from './player/ArrivalSheet';
 import { PlayerSheet } from './player/PlayerSheet';
 import { SubstituteSheet } from './player/SubstituteSheet';
 import { CatchUpSheet } from './rotation/CatchUpSheet';
@@ -25,7 +26,11 @@ export function OpenSheet({ controller, sheet }: Props): ReactElement {
     case 'player':
       return <PlayerSheet controller={controller} playerId={sheet.playerId} />;
     case 'substitute':
-      return <SubstituteSheet controller={controller} playerId={sheet.playerId} />;
+      return (
+        <SubstituteSheet controller={controller} playerId={sheet.playerId} side={sheet.side} />
+      );
+    case 'arrival':
+      return <ArrivalSheet controller={controller} />;
     case 'halfTimeKeeper':
       return <HalfTimeKeeperSheet controller={controller} />;
     case 'newKeeper':

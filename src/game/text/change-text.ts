@@ -1,31 +1,32 @@
-import { disambiguateNames } from '@/components/player-names';
-import {
-  formatGameTime,
-  type Game,
-  type GameChange,
-  getGameChange,
-  isPlayOver,
-} from '@/game-state';
+import { disambiguateNames, formatPair } from '@/components/player-names';
+import { type Game, type GameChange, getElapsedSec, getGameChange, isPlayOver } from '@/game-state';
 import { formatDuration } from '@/lib';
 
-function formatMoves({ onPlayers, offPlayers }: GameChange): string | undefined {
+import { formatTimePhrase } from './rotation-text';
+import { formatNextStep } from './status-text';
+
+function formatMoves({ onPlayers, offPlayers, newKeeper }: GameChange): string | undefined {
   // A list of names would not be read in a toast, and the Field and Bench lists show it anyway.
   if (onPlayers.length > 1) return `${onPlayers.length} on, ${offPlayers.length} off.`;
 
-  const [onPlayer] = onPlayers;
-  const [offPlayer] = offPlayers;
-  if (!onPlayer) return undefined;
-  return offPlayer ? `${onPlayer.name} on for ${offPlayer.name}.` : `${onPlayer.name} goes on.`;
+  const [on] = onPlayers;
+  const [off] = offPlayers;
+  if (!on) return undefined;
+  if (on.id === newKeeper?.id) return off && `${off.name} comes off.`;
+  // With a new keeper, the player who goes on does not take the position of the one who comes off.
+  return off && !newKeeper ? `${formatPair({ on, off })}.` : `${on.name} goes on.`;
 }
 
-function formatNextSubs(game: Game, { nextDueSec }: GameChange): string | undefined {
+function formatNextSubs(game: Game, { nextDueSec }: GameChange, nowMs: number): string | undefined {
   if (isPlayOver(game)) return undefined;
-  if (nextDueSec === undefined) return 'No more subs.';
-  return `Next subs at ${formatGameTime(game, nextDueSec)}.`;
+
+  const isUpcoming = nextDueSec !== undefined && nextDueSec > getElapsedSec(game, nowMs);
+  if (!isUpcoming) return `${formatNextStep(game, nowMs)}.`;
+  return `Next subs ${formatTimePhrase(game, nextDueSec)}.`;
 }
 
 /** Returns text such as "Kai on for Ava. New target 27:09. Next subs at 13:20." */
-export function formatGameChange(before: Game, after: Game): string | undefined {
+export function formatGameChange(before: Game, after: Game, nowMs: number): string | undefined {
   const players = disambiguateNames(after.players);
   const change = getGameChange({ ...before, players }, { ...after, players });
   const { newKeeper, newTargetSec, isPlayingShort } = change;
@@ -33,7 +34,7 @@ export function formatGameChange(before: Game, after: Game): string | undefined 
     newKeeper && `${newKeeper.name} in goal.`,
     formatMoves(change),
     newTargetSec !== undefined && `New target ${formatDuration(newTargetSec)}.`,
-    isPlayingShort ? 'You’re playing short.' : formatNextSubs(after, change),
+    isPlayingShort ? 'You’re playing short.' : formatNextSubs(after, change, nowMs),
   ];
   return sentences.filter(Boolean).join(' ') || undefined;
 }

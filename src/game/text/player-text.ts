@@ -1,6 +1,5 @@
 import type { ShirtVariant } from '@/components/ui';
 import {
-  formatGameTime,
   type Game,
   getElapsedSec,
   type LineupPlayer,
@@ -8,6 +7,8 @@ import {
   type PlayerGameStat,
 } from '@/game-state';
 import { formatDuration } from '@/lib';
+
+import { formatTimePhrase } from './rotation-text';
 
 export function getShirtVariant({ position, nonRotating }: LineupPlayer): ShirtVariant {
   if (position !== 'field') return 'bench';
@@ -25,6 +26,10 @@ export function formatExitTitle(name: string, reason: OutReason): string {
   return reason === 'injured' ? `${name} is injured` : `${name} has left`;
 }
 
+export function formatArrivalTitle(name: string, outReason: OutReason | undefined): string {
+  return outReason ? `${name} is back` : `${name} has arrived`;
+}
+
 /** Returns when an available player is next on or off, such as "Off at 15:00, in 2:40". */
 export function formatNextChange(game: Game, stat: PlayerGameStat, nowMs: number): string {
   const { player, nextChange } = stat;
@@ -33,5 +38,5 @@ export function formatNextChange(game: Game, stat: PlayerGameStat, nowMs: number
   const direction = nextChange.direction === 'on' ? 'On' : 'Off';
   const waitSec = nextChange.atSec - Math.floor(getElapsedSec(game, nowMs));
   if (waitSec <= 0) return `Due ${nextChange.direction} now`;
-  return `${direction} at ${formatGameTime(game, nextChange.atSec)}, in ${formatDuration(waitSec)}`;
+  return `${direction} ${formatTimePhrase(game, nextChange.atSec)}, in ${formatDuration(waitSec)}`;
 }

@@ -1,11 +1,8 @@
-import { formatPair, disambiguateNames } from '@/components/player-names';
 import {
   formatGameTime,
   type Game,
   getBreakLabelAt,
-  getRotationPairs,
   type NextRotation,
-  type Rotation,
   type RotationPhase,
 } from '@/game-state';
 import { formatDuration } from '@/lib';
@@ -36,10 +33,9 @@ export function formatRotationPosition(game: Game, next: NextRotation): string {
   return `Rotation ${next.rotationNumber} of ${next.rotationCount} · ${time}`;
 }
 
-/** Returns "Kai on for Ava, Isla on for Noah". */
-export function formatPairs(game: Game, rotation: Rotation): string {
-  const players = disambiguateNames(game.players);
-  return getRotationPairs({ ...game, players }, rotation)
-    .map(formatPair)
-    .join(', ');
+/** Returns "at 15:00", "at half time" or "at end of Q1". */
+export function formatTimePhrase(game: Game, gameSec: number): string {
+  const breakLabel = getBreakLabelAt(game, gameSec);
+  if (breakLabel === undefined) return `at ${formatGameTime(game, gameSec)}`;
+  return `at ${breakLabel.charAt(0).toLowerCase()}${breakLabel.slice(1)}`;
 }

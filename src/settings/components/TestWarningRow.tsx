@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { playCue, SAMPLE_WARNING } from '@/alert';
-import { ListRow, showToast, type ToastContent } from '@/components/ui';
+import { Icon, ListRow, showToast, type ToastContent } from '@/components/ui';
 import { type Preferences, usePreferences } from '@/preferences';
 import { useServices } from '@/services';
 
@@ -23,5 +23,13 @@ export function TestWarningRow(): ReactElement {
     showToast({ ...describeTest(usePreferences.getState()), tone: 'info' });
   }
 
-  return <ListRow title="Test the warning" icon="megaphone-outline" onPress={testWarning} />;
+  return (
+    <ListRow
+      title="Test the warning"
+      icon="megaphone-outline"
+      trailing={<Icon name="play-circle" size={28} color="brand" />}
+      showChevron={false}
+      onPress={testWarning}
+    />
+  );
 }

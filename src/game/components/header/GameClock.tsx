@@ -16,11 +16,10 @@ import { useHapticFeedback } from '@/preferences';
 import type { ColorToken } from '@/theme';
 
 import { updateGame } from '../../game-store';
-import { useLayoutMetrics } from '../../layout-metrics';
+import { type SizeClass, useLayoutMetrics } from '../../layout-metrics';
 import type { LiveGame } from '../../use-live-game';
 
-const REGULAR_CLOCK_SIZE = 100;
-const COMPACT_CLOCK_SIZE = 74;
+const MAX_CLOCK_SIZE: Record<SizeClass, number> = { compact: 74, regular: 100, large: 150 };
 /** Both step buttons and their gaps. */
 const STEP_BUTTONS_WIDTH = 116;
 const CHARACTER_WIDTH_EM = 0.46;
@@ -55,13 +54,13 @@ function StepButton({ game, deltaSec }: { game: Game; deltaSec: number }): React
 }
 
 export function GameClock({ game, nowMs }: LiveGame): ReactElement {
-  const { contentWidth, isCompact } = useLayoutMetrics();
+  const { contentWidth, sizeClass } = useLayoutMetrics();
   const clockText = formatClock(game, nowMs);
 
   // The size fits the longest reading of the game, so that it never changes during play.
   const maxTextWidthEm = formatDuration(game.config.lengthSec).length * CHARACTER_WIDTH_EM;
   const fittingSize = Math.floor((contentWidth - STEP_BUTTONS_WIDTH) / maxTextWidthEm);
-  const size = Math.min(fittingSize, isCompact ? COMPACT_CLOCK_SIZE : REGULAR_CLOCK_SIZE);
+  const size = Math.min(fittingSize, MAX_CLOCK_SIZE[sizeClass]);
 
   return (
     <View className="flex-row items-center justify-between">

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { ListCard, ListRow, Sheet } from '@/components/ui';
 import {
   canBackdateRotation,
+  getLineup,
   getNextRotation,
   hasKickedOff,
   isPeriodInProgress,
+  isPlayOver,
   isRehearsal,
 } from '@/game-state';
 import { useAppNavigation } from '@/navigation';
@@ -49,6 +51,13 @@ export function GameMenuSheet({ controller }: Props): ReactElement {
             icon="pencil"
             title="Change the next subs"
             onPress={() => openRotationSheet(controller, next)}
+          />
+        )}
+        {getLineup(game).unavailable.length > 0 && !isPlayOver(game) && (
+          <ListRow
+            icon="person-add"
+            title="Late or returning player"
+            onPress={() => openSheet({ type: 'arrival' })}
           />
         )}
         {canBackdateRotation(game, nowMs) && (

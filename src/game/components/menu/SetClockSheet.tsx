@@ -7,28 +7,39 @@ import {
   type Game,
   getClockReading,
   getElapsedSec,
+  getPeriodLabel,
+  getPeriodStartSec,
   getSubsMovedByClock,
   parseClockReading,
 } from '@/game-state';
+import { formatDuration } from '@/lib';
 
 import { setGameClock } from '../../game-commands';
 import type { GameController } from '../../use-game-controller';
 
-function formatInstruction(game: Game): string {
-  const instruction = `Enter the time ${game.config.countDown ? 'left ' : ''}on the official clock.`;
-  return game.state === 'ready' ? `${instruction} The game starts from there.` : instruction;
+/** In a break, the clock is usually set because the next period has started without it. */
+function getDefaultReading(game: Game, nowMs: number): ClockReading {
+  const periodIndex = game.state === 'break' ? game.periodIndex + 1 : game.periodIndex;
+  return getClockReading(game, Math.floor(getElapsedSec(game, nowMs)), periodIndex);
+}
+
+function formatInstruction(game: Game, { periodIndex }: ClockReading): string {
+  const { countDown } = game.config;
+  const instruction = `Enter the time ${countDown ? 'left ' : ''}on the official clock.`;
+  if (game.state === 'ready') return `${instruction} The game starts from there.`;
+  if (countDown || periodIndex === 0) return instruction;
+
+  // A referee's watch often restarts at 0:00 in each period, and this clock does not.
+  const { clockSec } = getClockReading(game, getPeriodStartSec(game, periodIndex), periodIndex);
+  const periodLabel = getPeriodLabel(game.config, periodIndex);
+  return `${instruction} ${periodLabel} counts on from ${formatDuration(clockSec)}.`;
 }
 
 type Props = { controller: GameController; initialReading?: ClockReading };
 
 export function SetClockSheet({ controller, initialReading }: Props): ReactElement {
   const { game, nowMs, openSheet, closeSheet } = controller;
-  const currentReading = getClockReading(
-    game,
-    Math.floor(getElapsedSec(game, nowMs)),
-    game.periodIndex,
-  );
-  const [reading, setReading] = useState(initialReading ?? currentReading);
+  const [reading, setReading] = useState(initialReading ?? getDefaultReading(game, nowMs));
   const [isTextValid, setIsTextValid] = useState(true);
   const gameSec = parseClockReading(game, reading);
 
@@ -41,7 +52,7 @@ export function SetClockSheet({ controller, initialReading }: Props): ReactEleme
   return (
     <Sheet
       title="Set the clock"
-      subtitle={formatInstruction(game)}
+      subtitle={formatInstruction(game, reading)}
       onClose={closeSheet}
       footer={
         <Button

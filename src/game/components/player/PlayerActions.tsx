@@ -7,32 +7,19 @@ import {
   getKeeperId,
   getLineup,
   type LineupPlayer,
-  markPlayerAvailable,
   type OutReason,
 } from '@/game-state';
 
-import { changeKeeper, removePlayer } from '../../game-commands';
+import { addPlayer, changeKeeper, removePlayer } from '../../game-commands';
+import { formatArrivalTitle } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; player: LineupPlayer };
 
-function ReturnButton({ controller, player }: Props): ReactElement {
-  const label = player.outReason ? `${player.name} is back` : `${player.name} has arrived`;
-
-  function addPlayer(): void {
-    controller.applyChangeAfterCatchUp(
-      (game, nowMs) => markPlayerAvailable(game, player.id, nowMs),
-      label,
-    );
-  }
-
-  return <Button label={label} icon="person-add" onPress={addPlayer} />;
-}
-
 function SwapButtons({ controller, player }: Props): ReactElement | null {
   const { game, openSheet, runAfterCatchUp } = controller;
-  const isOnField = player.position === 'field';
-  const canSubstitute = !isOnField || getLineup(game).bench.length > 0;
+  const side = player.position === 'field' ? 'off' : 'on';
+  const canSubstitute = side === 'on' || getLineup(game).bench.length > 0;
   const keeperId = getKeeperId(game);
   if (!canSubstitute && keeperId === undefined) return null;
 
@@ -40,10 +27,10 @@ function SwapButtons({ controller, player }: Props): ReactElement | null {
     <View className="flex-row gap-2.5">
       {canSubstitute && (
         <Button
-          label={isOnField ? 'Sub off now' : 'Sub on now'}
+          label={`Sub ${side} now`}
           icon="swap-vertical"
           onPress={() =>
-            runAfterCatchUp(() => openSheet({ type: 'substitute', playerId: player.id }))
+            runAfterCatchUp(() => openSheet({ type: 'substitute', playerId: player.id, side }))
           }
           className="flex-1"
         />
@@ -63,8 +50,10 @@ function SwapButtons({ controller, player }: Props): ReactElement | null {
 
 export function PlayerActions({ controller, player }: Props): ReactElement {
   const { game, nowMs, openSheet, runAfterCatchUp } = controller;
-  if (player.position === 'unavailable')
-    return <ReturnButton controller={controller} player={player} />;
+  if (player.position === 'unavailable') {
+    const label = formatArrivalTitle(player.name, player.outReason);
+    return <Button label={label} icon="person-add" onPress={() => addPlayer(controller, player)} />;
+  }
 
   const isKeeper = player.position === 'field' && player.nonRotating;
   const canChooseKeeper = isKeeper && getKeeperCandidates(game, nowMs).length > 0;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Sheet, Shirt } from '@/components/ui';
-import { getPlayerStats, isPlayOver } from '@/game-state';
+import { Notice, Sheet, Shirt } from '@/components/ui';
+import { getPlayer, getPlayerStats, isPlayOver } from '@/game-state';
 
 import { PlayerActions } from './PlayerActions';
 import { PlayerFigures } from './PlayerFigures';
@@ -16,6 +16,9 @@ export function PlayerSheet({ controller, playerId }: Props): ReactElement | nul
   if (!stat) return null;
 
   const { player } = stat;
+  const hasArrived = player.position !== 'unavailable' || player.outReason !== undefined;
+  const canJoinRotation =
+    !hasArrived && !getPlayer(game, playerId).nonRotating && !isPlayOver(game);
   return (
     <Sheet
       title={player.name}
@@ -24,7 +27,14 @@ export function PlayerSheet({ controller, playerId }: Props): ReactElement | nul
       onClose={closeSheet}
       footer={!isPlayOver(game) && <PlayerActions controller={controller} player={player} />}
     >
-      <PlayerFigures game={game} nowMs={nowMs} stat={stat} />
+      {hasArrived && <PlayerFigures game={game} nowMs={nowMs} stat={stat} />}
+      {canJoinRotation && (
+        <Notice
+          icon="time"
+          title="Running late?"
+          message={`Once here, ${player.name} gets an equal share of the time that’s left.`}
+        />
+      )}
     </Sheet>
   );
 }

@@ -9,6 +9,23 @@ import type { ColorToken } from '@/theme';
 
 import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
 
+const METRICS_BY_SIZE = {
+  regular: {
+    paddingClass: 'px-2 pb-0.5 pt-1',
+    gapClass: 'gap-1.5',
+    shirtSize: 30,
+    nameVariant: 'captionStrong',
+    timeSize: 19,
+  },
+  large: {
+    paddingClass: 'px-3.5 pb-1.5 pt-2.5',
+    gapClass: 'gap-3',
+    shirtSize: 46,
+    nameVariant: 'heading',
+    timeSize: 30,
+  },
+} as const;
+
 type Marker = { icon: IconName; color: ColorToken };
 
 function getMarker(player: LineupPlayer, side: Side | undefined): Marker | undefined {
@@ -18,15 +35,17 @@ function getMarker(player: LineupPlayer, side: Side | undefined): Marker | undef
 
 type Props = {
   stat: PlayerGameStat;
-  /** The entry of game.players. Its identity is stable, so a tick does not redraw the shirt. */
-  snapshot: GamePlayer;
+  /** Has the name to display. Its identity is stable, so a tick does not redraw the shirt. */
+  displayedPlayer: GamePlayer;
+  size: keyof typeof METRICS_BY_SIZE;
   /** The player's part in the next rotation. */
   side: Side | undefined;
   onPress: () => void;
 };
 
-export function PlayerTile({ stat, snapshot, side, onPress }: Props): ReactElement {
+export function PlayerTile({ stat, displayedPlayer, size, side, onPress }: Props): ReactElement {
   const { player, playedSec, targetSec } = stat;
+  const { paddingClass, gapClass, shirtSize, nameVariant, timeSize } = METRICS_BY_SIZE[size];
   const shirtVariant = getShirtVariant(player);
   const marker = getMarker(player, side);
   const position = formatPlayerPosition(player);
@@ -39,15 +58,15 @@ export function PlayerTile({ stat, snapshot, side, onPress }: Props): ReactEleme
       role="button"
       aria-label={side ? `${label}, ${side} next` : label}
       onPress={onPress}
-      className="grow rounded-tile border border-border bg-card px-2 pb-0.5 pt-1 active:opacity-70"
+      className={`grow rounded-tile border border-border bg-card active:opacity-70 ${paddingClass}`}
     >
-      <View className="flex-row items-center gap-1.5">
-        <Shirt player={snapshot} variant={shirtVariant} size={30} />
+      <View className={`flex-row items-center ${gapClass}`}>
+        <Shirt player={displayedPlayer} variant={shirtVariant} size={shirtSize} />
         <View className="flex-1">
-          <AppText variant="captionStrong" numberOfLines={1}>
-            {player.name}
+          <AppText variant={nameVariant} numberOfLines={1}>
+            {displayedPlayer.name}
           </AppText>
-          <Numeral size={19} numberOfLines={1} className="-mt-0.5">
+          <Numeral size={timeSize} numberOfLines={1} className="-mt-0.5">
             {playedTime}
           </Numeral>
         </View>

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 
+import { formatPlayerName } from '@/alert';
+import type { Side } from '@/components/plan';
 import { Sheet } from '@/components/ui';
-import { getLineup, getPlayer, substitutePlayer } from '@/game-state';
+import { getLineup, substitutePlayer } from '@/game-state';
 
 import { CandidatePicker } from './CandidatePicker';
 import type { GameController } from '../../use-game-controller';
 
-type Props = { controller: GameController; playerId: string };
+type Props = { controller: GameController; playerId: string; side: Side };
 
 /** An unplanned sub of playerId with a player from the other list. */
-export function SubstituteSheet({ controller, playerId }: Props): ReactElement {
+export function SubstituteSheet({ controller, playerId, side }: Props): ReactElement {
   const { game, nowMs, closeSheet, applyChangeAfterCatchUp } = controller;
-  const { name } = getPlayer(game, playerId);
+  const name = formatPlayerName(game, playerId);
   const { field, bench } = getLineup(game);
-  const isOnField = field.some(({ id }) => id === playerId);
+  const isOnField = side === 'off';
 
   function selectPartner(partnerId: string): void {
     const substitution = isOnField

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatPairs } from '@/alert';
 import { AppText, Button, Icon, type IconName, Numeral } from '@/components/ui';
-import { getRotationPairs, isCatchUpNeeded, type RotationPhase } from '@/game-state';
+import { isCatchUpNeeded, type RotationPhase } from '@/game-state';
 import type { ColorToken } from '@/theme';
 
 import { PulsingOutline } from './PulsingOutline';
@@ -11,10 +12,10 @@ import type { DisplayedRotation } from '../../displayed-rotation';
 import { openRotationSheet, recordRotationOnTime, skipNextRotation } from '../../game-commands';
 import {
   formatCountdown,
-  formatPairs,
   formatRotationPosition,
   formatRotationTitle,
 } from '../../text/rotation-text';
+import { getShortNamePairs } from '../../text/short-name';
 import type { GameController } from '../../use-game-controller';
 
 type PhaseStyle = {
@@ -74,7 +75,7 @@ export function NextRotationCard({ controller, displayed }: Props): ReactElement
               {countdown}
             </Numeral>
           </View>
-          <RotationPairs pairs={getRotationPairs(game, rotation)} isEditable={!isAutoCompleted} />
+          <RotationPairs pairs={getShortNamePairs(game, rotation)} isEditable={!isAutoCompleted} />
         </Pressable>
         {phase === 'overdue' && !isCatchUpNeeded(game, nowMs) && (
           <View className="-mt-1 flex-row gap-2 px-3 pb-3">

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatPairs } from '@/alert';
 import { SideLabel, SIDES } from '@/components/plan';
 import { disambiguateNames } from '@/components/player-names';
 import { AppText, Button, Numeral } from '@/components/ui';
 import { formatGameTime, type Game, getRotationPairs, type Rotation } from '@/game-state';
-
-import { formatPairs } from '../../text/rotation-text';
 
 type Props = {
   game: Game;

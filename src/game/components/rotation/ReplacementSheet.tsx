@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { formatPlayerName } from '@/alert';
 import { Sheet } from '@/components/ui';
-import { getNextRotation, getPlayer, replaceRotationPlayer } from '@/game-state';
+import { getNextRotation, replaceRotationPlayer } from '@/game-state';
 
 import { getReplacementCandidates } from '../../replacement-candidates';
 import { formatRotationPosition } from '../../text/rotation-text';
@@ -17,12 +18,12 @@ export function ReplacementSheet({ controller, playerId }: Props): ReactElement 
   if (!next) return null;
 
   const { rotation } = next;
-  const { name } = getPlayer(game, playerId);
+  const name = formatPlayerName(game, playerId);
   const side = rotation.offIds.includes(playerId) ? 'off' : 'on';
   const verb = side === 'off' ? 'comes off' : 'goes on';
 
   function selectReplacement(replacementId: string): void {
-    const replacementName = getPlayer(game, replacementId).name;
+    const replacementName = formatPlayerName(game, replacementId);
     const isInRotation = [...rotation.offIds, ...rotation.onIds].includes(replacementId);
     applyChange(
       (current, currentMs) =>

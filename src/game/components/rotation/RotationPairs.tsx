@@ -8,31 +8,31 @@ import type { RotationPair } from '@/game-state';
 import { clamp } from '@/lib';
 
 import { RotationSide } from './RotationSide';
-import { useLayoutMetrics } from '../../layout-metrics';
+import { type SizeClass, useLayoutMetrics } from '../../layout-metrics';
 
 const MIN_NAME_SIZE = 15;
-const MAX_NAME_SIZE = 19;
+const MAX_NAME_SIZE: Record<SizeClass, number> = { compact: 19, regular: 19, large: 30 };
 const LINE_HEIGHT_EM = 1.5;
-const NUMBER_WIDTH_EM = 1.5;
+const NUMBER_WIDTH_EM = 1.6;
 /** The height that the rows may take before the card would reach the footer. */
-const REGULAR_ROWS_HEIGHT = 230;
-const COMPACT_ROWS_HEIGHT = 180;
-/** The paddings and the shirt number of one side. */
-const SIDE_INSET = 62;
+const MAX_ROWS_HEIGHT: Record<SizeClass, number> = { compact: 180, regular: 230, large: 260 };
+/** The paddings of the card and of one side, and half the gap between the sides. */
+const SIDE_INSET = 37;
 
 type Props = { pairs: readonly RotationPair[]; isEditable: boolean };
 
 /** Who comes off and who goes on, with each pair on one line. */
 export function RotationPairs({ pairs, isEditable }: Props): ReactElement {
-  const { contentWidth, isCompact, fontScale } = useLayoutMetrics();
+  const { contentWidth, sizeClass, fontScale } = useLayoutMetrics();
   const players = pairs.flatMap(({ off, on }) => [off, on]);
   const hasNumbers = players.some(({ number }) => number !== undefined);
 
-  // The system text size is applied here, so that it gives way when the pairs would not fit.
-  const rowsHeight = isCompact ? COMPACT_ROWS_HEIGHT : REGULAR_ROWS_HEIGHT;
-  const sizeForHeight = rowsHeight / pairs.length / LINE_HEIGHT_EM;
-  const sizeForWidth = (contentWidth / 2 - SIDE_INSET) / estimateMaxNameWidth(players, 1);
-  const preferredSize = clamp(sizeForWidth, MIN_NAME_SIZE * fontScale, MAX_NAME_SIZE * fontScale);
+  // The system text size is applied here, so that it can be reduced when the pairs would not fit.
+  const rowWidthEm = estimateMaxNameWidth(players, 1) + (hasNumbers ? NUMBER_WIDTH_EM : 0);
+  const sizeForHeight = MAX_ROWS_HEIGHT[sizeClass] / pairs.length / LINE_HEIGHT_EM;
+  const sizeForWidth = (contentWidth / 2 - SIDE_INSET) / rowWidthEm;
+  const maxSize = MAX_NAME_SIZE[sizeClass] * fontScale;
+  const preferredSize = clamp(sizeForWidth, MIN_NAME_SIZE * fontScale, maxSize);
   const fontSize = Math.floor(Math.max(MIN_NAME_SIZE, Math.min(preferredSize, sizeForHeight)));
 
   return (
