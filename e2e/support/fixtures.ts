@@ -57,12 +57,12 @@ export const test = base.extend({
 
     await provideFixture({
       /** Opens the app on storedData ({ key: data }) and storedTexts ({ key: raw text }). */
-      async launch({ storedData = {}, storedTexts = {}, path = '/' } = {}) {
+      async launch({ storedData = {}, storedTexts = {}, path = '/', usesRealTime = false } = {}) {
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
         // Keeps a development server from reloading the page during a test.
         await page.routeWebSocket(/\/(hot|message)/, () => {});
-        await page.clock.setFixedTime(nowMs);
+        if (!usesRealTime) await page.clock.setFixedTime(nowMs);
         await page.addInitScript(seedStorage, [
           ...encodeStoredData(storedData),
           ...Object.entries(storedTexts),
