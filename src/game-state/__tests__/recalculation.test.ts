@@ -75,6 +75,15 @@ describe('an unplanned sub 10 s before a rotation', () => {
   });
 });
 
+test('a player who comes off 20 s before half time can return at half time', () => {
+  const options = { planMode: 'breaksOnly', playerCount: 6, elapsedSec: 900 } as const;
+  const kaiOn = substitutePlayer(createRunningGame(options), { offId: 'ava', onId: 'kai' }, NOW_MS);
+
+  const kaiOff = substitutePlayer(kaiOn, { offId: 'kai', onId: 'ava' }, getMsAfter(280));
+
+  expect(getPlannedRotations(kaiOff)).toMatchObject([{ dueSec: 1200, onIds: ['kai'] }]);
+});
+
 describe('a half that ends 5 s early', () => {
   const running = createRunningGame({ elapsedSec: 1195, followsPlan: true });
 
@@ -127,4 +136,12 @@ describe('breaks only, after the half-time rotation is ticked off', () => {
   test('an injury adds no rotation', () => {
     expect(getPlannedRotations(markInjured(ticked, 'zoe', getMsAfter(60)))).toEqual([]);
   });
+});
+
+test('breaks only: an injury does not reverse a half-time row that was ticked off 15 s early', () => {
+  const running = createRunningGame({ planMode: 'breaksOnly', elapsedSec: 1185 });
+
+  const game = markInjured(completeRotation(running, NOW_MS), 'zoe', getMsAfter(60));
+
+  expect(getPlannedRotations(game)).toEqual([]);
 });

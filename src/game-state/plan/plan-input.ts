@@ -33,7 +33,18 @@ function getPlanMode({ planMode, periodSec, subsPerRotation }: GameConfig): Plan
     : { type: planMode };
 }
 
-function getPlanPlayers(times: readonly PlayerTime[]): PlanPlayer[] {
+/** The lock ends early at a break, which is a rest, unless that break's row is already closed. */
+function getLockEndSec(game: Game, { previousStatus, statusSinceSec }: PlayerTime): number {
+  if (!isRotating(previousStatus)) return 0;
+
+  const closedDueSecs = getClosedRotations(game).map(({ dueSec }) => dueSec);
+  const laterBreakTimesSec = getBreakTimesSec(game).filter(
+    (breakSec) => breakSec > statusSinceSec && !closedDueSecs.includes(breakSec),
+  );
+  return Math.min(statusSinceSec + SUB_LOCK_SEC, ...laterBreakTimesSec);
+}
+
+function getPlanPlayers(game: Game, times: readonly PlayerTime[]): PlanPlayer[] {
   const players: PlanPlayer[] = [];
   for (const time of times) {
     if (!isRotating(time.status)) continue;
@@ -42,7 +53,7 @@ function getPlanPlayers(times: readonly PlayerTime[]): PlanPlayer[] {
       position: time.status,
       playedSec: getPlanningSec(time),
       positionSinceSec: time.statusSinceSec,
-      lockedUntilSec: isRotating(time.previousStatus) ? time.statusSinceSec + SUB_LOCK_SEC : 0,
+      lockedUntilSec: getLockEndSec(game, time),
       tieBreakRank: time.player.tieBreakRank,
     });
   }
@@ -86,7 +97,7 @@ export function createPlanInput(game: Game, startSec: number): PlanInput {
     breakTimesSec: breakTimesSec.filter((timeSec) => ![0, startSec, lengthSec].includes(timeSec)),
     warnLeadSec: game.config.warnLeadSec,
     mode: getPlanMode(game.config),
-    players: getPlanPlayers(times),
+    players: getPlanPlayers(game, times),
     keeperChange: getKeeperChange(game, times, startSec),
     lastDueSec: getLastDueSec(game, startSec),
   };

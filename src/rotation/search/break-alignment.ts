@@ -1,6 +1,6 @@
 import type { PlanContext } from '../context';
 import { MIN_INTERVAL_SEC } from '../limits';
-import { polishSchedule } from './retiming';
+import { refineSchedule } from './retiming';
 import { getImbalanceSec, moveBoundary, type Schedule } from '../simulation/schedule';
 
 /** Moves the nearest movable rotation within warnLeadSec to breakSec. Returns whether one moved. */
@@ -51,7 +51,7 @@ export function alignWithBreaks(
   moveRotationsToBreaks(context, schedule);
   // Retiming can bring another rotation near a break. Each break takes one, so the loop ends.
   do {
-    if (getImbalanceSec(schedule) > toleranceSec) polishSchedule(context, schedule);
+    if (getImbalanceSec(schedule) > toleranceSec) refineSchedule(context, schedule);
   } while (moveRotationsToBreaks(context, schedule));
   return hasValidSpacing(schedule);
 }

@@ -4,7 +4,7 @@ import { getSpreadSec } from '../projection';
 import { getImbalanceSec, type Schedule } from '../simulation/schedule';
 
 /** Costs are in seconds of imbalance: a rotation must gain at least this much to be planned. */
-const ROTATION_COST_SEC = 15;
+const ROTATION_COST_SEC = 20;
 const FEWEST_ROTATIONS_COST_SEC = 45;
 const SHORT_STINT_COST_SEC = 20;
 const UNEVEN_PLAN_COST_SEC = 120;

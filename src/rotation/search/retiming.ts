@@ -92,7 +92,7 @@ export function roundSchedule(schedule: Schedule): void {
 }
 
 /** Retimes thoroughly. The second pass, in whole steps, recovers some of what rounding costs. */
-export function polishSchedule(context: PlanContext, schedule: Schedule): void {
+export function refineSchedule(context: PlanContext, schedule: Schedule): void {
   retimeSchedule(context, schedule, FINE_SWEEP_COUNT);
   retimeSchedule(context, schedule, STEP_SWEEP_COUNT, STEP_SEC);
 }

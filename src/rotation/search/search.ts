@@ -8,11 +8,11 @@ import { getRotations, type Schedule } from '../simulation/schedule';
 import type { PlannedRotation } from '../types';
 
 const SCREENING_SWEEP_COUNT = 3;
-const FINALIST_COUNT = 3;
+const REFINED_PLAN_COUNT = 3;
 
 /** Returns roughly retimed candidates, lowest cost first. */
 function screenCandidates(context: PlanContext): Schedule[] {
-  // Many periods give the same schedule. Keying by cost keeps its copies out of the final round.
+  // Many periods give the same schedule. Keying by cost keeps duplicates from being refined.
   const schedulesByCost = new Map<number, Schedule>();
 
   function addSchedule(schedule: Schedule): void {
@@ -35,11 +35,11 @@ function screenCandidates(context: PlanContext): Schedule[] {
 
 /** Screens a range of periods cheaply, refines the best few and returns the lowest cost. */
 export function searchPlan(context: PlanContext): PlannedRotation[] {
-  const finalists: { plan: PlannedRotation[]; costSec: number }[] = [];
+  const refinedPlans: { plan: PlannedRotation[]; costSec: number }[] = [];
   for (const schedule of screenCandidates(context)) {
     if (!alignWithBreaks(context, schedule, 0)) continue;
-    finalists.push({ plan: getRotations(schedule), costSec: getCostSec(context, schedule) });
-    if (finalists.length === FINALIST_COUNT) break;
+    refinedPlans.push({ plan: getRotations(schedule), costSec: getCostSec(context, schedule) });
+    if (refinedPlans.length === REFINED_PLAN_COUNT) break;
   }
-  return finalists.sort((a, b) => a.costSec - b.costSec)[0]?.plan ?? [];
+  return refinedPlans.sort((a, b) => a.costSec - b.costSec)[0]?.plan ?? [];
 }

@@ -37,8 +37,8 @@ function findAutomaticSlot(
   const startSec = slot.type === 'movable' ? slot.dueSec : ceilToStep(slot.dueSec);
   const minSec = startSec + MIN_INTERVAL_SEC;
   const maxSec = floorToStep(limitSec) - MIN_INTERVAL_SEC;
-  const hasRoom = minSec <= maxSec;
-  const movableSec = hasRoom ? clamp(preferredSec, minSec, maxSec) : Infinity;
+  const hasValidRange = minSec <= maxSec;
+  const movableSec = hasValidRange ? clamp(preferredSec, minSec, maxSec) : Infinity;
 
   const breakSec = context.usableBreakTimesSec.find((timeSec) => {
     if (!isAfterSlot(timeSec, slot) || timeSec >= limitSec) return false;
@@ -49,7 +49,7 @@ function findAutomaticSlot(
     return isNearer || isWithinLead || isJustBefore;
   });
   if (breakSec !== undefined) return { type: 'pinned', dueSec: breakSec };
-  return hasRoom ? { type: 'movable', dueSec: movableSec } : undefined;
+  return hasValidRange ? { type: 'movable', dueSec: movableSec } : undefined;
 }
 
 /** Returns a source that follows getIntervalSec as closely as the spacing rules allow. */
