@@ -4,9 +4,9 @@ import { FlatList } from 'react-native';
 import { getNextRotation, getOverdueRotations, type Game, type Rotation } from '@/game-state';
 
 import { CardSegment, CONTENT_COLUMN_CLASS, ListRow } from '../ui';
-import { BreakRow } from './timeline/BreakRow';
 import { PlanChart } from './PlanChart';
 import { PlanListHeader, type PlanTab } from './PlanListHeader';
+import { BreakRow } from './timeline/BreakRow';
 import type { RotationTiming } from './timeline/rotation-status';
 import { RotationRow } from './timeline/RotationRow';
 import {

@@ -92,7 +92,9 @@ function formatShare(playerCount: number, projectedSec: number): string {
 
 function getRangeLabel(game: Game, rangeSec: number): string {
   if (getReservePlayers(game).length > 0) return 'Rotating players get';
-  return rangeSec === 0 ? 'Everyone plays' : 'Players get';
+  if (rangeSec > 0) return 'Players get';
+  const hasPlayerOut = getLineup(game).unavailable.some((player) => player.outReason);
+  return hasPlayerOut ? 'Remaining players get' : 'Everyone plays';
 }
 
 type ProjectedRange = Pick<PlanDescription, 'stats' | 'minSec' | 'maxSec' | 'rangeLabel'>;

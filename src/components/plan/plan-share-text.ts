@@ -11,8 +11,8 @@ import { formatDuration } from '@/lib';
 import { formatPair } from '../player-names';
 import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
-import { describePlan, type PlanDescription } from './plan-description';
 import { formatPeriods, hasPeriodInTime } from './period-text';
+import { describePlan, type PlanDescription } from './plan-description';
 import { getRemainingTimeline, type TimelineItem } from './timeline/timeline';
 
 function formatTitle({ teamName, state, config }: Game, description: PlanDescription): string[] {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { editRotation, markPlayerAvailable } from '@/game-state';
+import { editRotation, markPlayerAvailable, markPlayerOut } from '@/game-state';
 import {
   gameScenarioArbitrary,
   PROPERTY_PARAMETERS,
@@ -66,6 +66,16 @@ describe('with a non-rotating player on the bench', () => {
   test('the notice names that player', () => {
     expect(getNotice(createReadyGame({ players })).title).toBe('Gus isn’t in the plan');
   });
+});
+
+test('the result does not say "Everyone" after an injury', () => {
+  const game = createPausedGame({ playerCount: 5, elapsedSec: 600 });
+
+  const { resultText } = describePlan(
+    markPlayerOut(game, { playerId: 'ava', reason: 'injured' }, NOW_MS),
+  );
+
+  expect(resultText).toBe('Remaining players get 40:00');
 });
 
 test('keepers whose half in goal exceeds the equal share are given as the cause', () => {

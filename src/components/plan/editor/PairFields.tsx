@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import type { GamePlayer, RotationPair } from '@/game-state';
 
-import { AppText, Button, Icon, IconButton } from '../../ui';
 import { formatPair } from '../../player-names';
+import { AppText, Button, Icon, IconButton } from '../../ui';
 import { SideLabel, SIDES, STYLE_BY_SIDE, type Side } from '../SideLabel';
 import { findUnusedPair, type Candidates, type PairSlot } from './rotation-draft';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Icon } from '../../ui';
 import type { BreakItem } from './timeline';
+import { AppText, Icon } from '../../ui';
 
 type Props = { item: BreakItem };
 

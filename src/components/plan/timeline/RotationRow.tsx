@@ -13,12 +13,12 @@ import {
 } from '@/game-state';
 import { formatDuration } from '@/lib';
 
-import { AppText, Icon, Numeral } from '../../ui';
 import { PairColumns, PairLines, PairTable } from './PairLayouts';
 import { getRotationStatus, type RotationStatus, type RotationTiming } from './rotation-status';
-import { hasPeriodInTime } from '../period-text';
-import { formatPair } from '../../player-names';
 import { TIME_COLUMN_WIDTH, type PairLayout } from './use-pair-layout';
+import { formatPair } from '../../player-names';
+import { AppText, Icon, Numeral } from '../../ui';
+import { hasPeriodInTime } from '../period-text';
 
 type ContentProps = { game: Game; rotation: Rotation; status: RotationStatus; layout: PairLayout };
 

@@ -5,6 +5,9 @@ import type { PlanDescription } from '@/components/plan';
 import { ListCard, SectionHeader } from '@/components/ui';
 import { formatCount } from '@/lib';
 
+import { ConfigStepper, type SetupForm } from './ConfigStepper';
+import { PlanModeTile } from './PlanModeTile';
+import { PlanPreviewNotice } from './PlanPreviewNotice';
 import {
   clampSubsPerRotation,
   getPeriodError,
@@ -14,9 +17,6 @@ import {
 import { PLAN_MODES, type PlanModeType } from '../../config/plan-modes';
 import { usePlanPreviews } from '../../config/use-plan-previews';
 import { createGameInput } from '../../game-input';
-import { ConfigStepper, type SetupForm } from './ConfigStepper';
-import { PlanModeTile } from './PlanModeTile';
-import { PlanPreviewNotice } from './PlanPreviewNotice';
 import { findLineupError } from '../../lineup/issues';
 import { formatAttendance } from '../../lineup/labels';
 import type { StartingLineup } from '../../lineup/lineup';

@@ -5,11 +5,11 @@ import { useAppNavigation } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 import { checkNewGame } from '@/team';
 
+import { LineupNotice } from './LineupNotice';
 import { preventsRotations } from '../../config/config-errors';
 import { findLineupError } from '../../lineup/issues';
 import { listAvailablePlayers } from '../../lineup/lineup';
 import type { GameDraft } from '../../use-game-draft';
-import { LineupNotice } from './LineupNotice';
 
 type Props = {
   draft: GameDraft;

@@ -124,6 +124,6 @@ function findNotice(props: Props, isDraftStale: boolean): NoticeProps | undefine
 /** The most serious issue of the lineup, with its remedy. */
 export function LineupNotice(props: Props): ReactElement | null {
   const notice = findNotice(props, useIsDraftStale(props.draft.team.id));
-  useAnnouncement(notice?.title);
+  useAnnouncement(notice?.tone === 'danger' ? notice.title : undefined);
   return notice ? <Notice {...notice} /> : null;
 }

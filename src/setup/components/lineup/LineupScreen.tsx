@@ -10,10 +10,10 @@ import { useGameDraft } from '../../use-game-draft';
 import { DraftLoadingScreen } from '../DraftLoadingScreen';
 import { KeeperCard } from './KeeperCard';
 import { LineupFooter } from './LineupFooter';
-import { LineupList } from '../board/LineupList';
 import { LineupSheet, type LineupSheetState } from './LineupSheet';
 import { LineupShortcuts } from './LineupShortcuts';
 import { SeasonOrderNote } from './SeasonOrderNote';
+import { LineupList } from '../board/LineupList';
 
 const TITLE = 'Lineup';
 

@@ -4,12 +4,12 @@ import { showToast } from '@/components/ui';
 import { getStartingReason } from '@/history';
 import { getActivePlayers, getSport } from '@/team';
 
-import { benchPlannedKeeper, findKeeperToBench } from '../../lineup/keepers';
-import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
-import type { GameDraft } from '../../use-game-draft';
 import { AttendanceSheet } from './AttendanceSheet';
 import { KeeperChoiceSheet, type KeeperRole } from './KeeperChoiceSheet';
 import { LineupPlayerSheet } from './LineupPlayerSheet';
+import { benchPlannedKeeper, findKeeperToBench } from '../../lineup/keepers';
+import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
+import type { GameDraft } from '../../use-game-draft';
 
 export type LineupSheetState =
   { type: 'attendance' } | { type: KeeperRole } | { type: 'player'; player: DraftPlayer };

@@ -9,10 +9,10 @@ import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { useLimitGuard } from '@/subscription';
 import { checkNewGame } from '@/team';
 
+import { ActiveGameSheet } from './ActiveGameSheet';
 import { listAvailablePlayers } from '../../lineup/lineup';
 import { useDraftPlan } from '../../use-draft-plan';
 import { useGameDraft, type GameDraft } from '../../use-game-draft';
-import { ActiveGameSheet } from './ActiveGameSheet';
 import { DraftLoadingScreen } from '../DraftLoadingScreen';
 
 function DraftPlanView({ draft }: { draft: GameDraft }): ReactElement {
