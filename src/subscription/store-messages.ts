@@ -48,3 +48,8 @@ export const STORE_MESSAGES = {
     tone: 'success',
   },
 } satisfies Record<string, StoreMessage>;
+
+/** A store's answer does not move the screen reader's focus, so it is announced. */
+export function formatAnnouncement({ title, message }: StoreMessage): string {
+  return `${title}. ${message}`;
+}

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Card, Icon } from '@/components/ui';
+import { AppText, Card, Icon, useAnnouncement } from '@/components/ui';
 
 import type { BillingPeriod, Offer } from '../products';
-import { STORE_MESSAGES } from '../store-messages';
-import { useAnnouncement } from '../use-announcement';
+import { formatAnnouncement, STORE_MESSAGES } from '../store-messages';
 import type { OffersStatus } from '../use-offers';
 import type { StoreFailure } from '../use-store-request';
 import { OfferCard, OfferCardSkeleton } from './OfferCard';
 
 function FailureCard({ failure }: { failure: StoreFailure }): ReactElement {
   const { icon, title, message } = STORE_MESSAGES[failure];
-  useAnnouncement(STORE_MESSAGES[failure]);
+  useAnnouncement(formatAnnouncement(STORE_MESSAGES[failure]));
   return (
     <Card className="min-h-[158px] items-center justify-center gap-1 px-10 py-4">
       <View className="mb-1.5 h-12 w-12 items-center justify-center rounded-full bg-warning-tint">

@@ -1,11 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Button, Card, Logo, Screen, SectionHeader } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Logo,
+  Screen,
+  SectionHeader,
+  useAnnouncement,
+} from '@/components/ui';
 import { useHapticFeedback } from '@/preferences';
 
-import { STORE_MESSAGES } from '../store-messages';
-import { useAnnouncement } from '../use-announcement';
+import { formatAnnouncement, STORE_MESSAGES } from '../store-messages';
 import { useHeroMargin } from '../use-hero-margin';
 import { usePlanText } from '../use-plan-text';
 import { BenefitList } from './BenefitList';
@@ -18,7 +25,7 @@ export function PaywallSuccess({ onContinue }: Props): ReactElement {
   const marginVertical = useHeroMargin();
   const playHapticFeedback = useHapticFeedback();
   useEffect(() => playHapticFeedback('success'), [playHapticFeedback]);
-  useAnnouncement(STORE_MESSAGES.unlocked);
+  useAnnouncement(formatAnnouncement(STORE_MESSAGES.unlocked));
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { Card, Notice, Shirt, SwitchRow, TextField } from '@/components/ui';
+import { Card, Notice, Shirt, SwitchRow, TextField, useAnnouncement } from '@/components/ui';
 
 import { findDuplicate, formatDuplicate, type Duplicate } from '../../duplicates';
 import type { Form } from '../../hooks/use-form';
@@ -44,6 +44,7 @@ export function PlayerFormSheet({
     number: shirtNumberTextSchema.safeParse(values.number).data,
   };
   const duplicate = findDuplicate(draftPlayer, otherPlayers);
+  useAnnouncement(duplicate && formatDuplicate(duplicate));
 
   return (
     <FormSheet
