@@ -3,7 +3,7 @@ export { PasteRosterScreen } from './components/paste/PasteRosterScreen';
 export { TeamEditor } from './components/TeamEditor';
 export { DEMO_SQUAD_SIZE_RANGE, DEMO_TEAM_ID } from './demo-team';
 export { getSport, type GameFormat } from './sports';
-export { formatTeamSubtitle, getActivePlayers, type Player, type Team } from './team';
+export { formatTeamSubtitle, getActivePlayers, type Team } from './team';
 export {
   checkNewGame,
   checkNewTeam,

@@ -19,7 +19,7 @@ export type RosterPreview = {
   rows: PreviewRow[];
   /** Excludes ambiguous rows, for which the preview asks a question instead. */
   errors: RosterError[];
-  ambiguousRowCount: number;
+  ambiguousRowErrors: RosterError[];
   ambiguousRowMode: AmbiguousRowMode;
   setAmbiguousRowMode: (mode: AmbiguousRowMode) => void;
   setRowsSelected: (rows: readonly PreviewRow[], isSelected: boolean) => void;
@@ -52,7 +52,7 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
   const [ambiguousRowMode, setAmbiguousRowMode] = useState<AmbiguousRowMode>('report');
   const [selectionByKey, setSelectionByKey] = useState<Record<string, boolean>>({});
 
-  const { defaultRows, errors, ambiguousRowCount } = useMemo(() => {
+  const { defaultRows, errors, ambiguousRowErrors } = useMemo(() => {
     const markKeeper = needsKeeper(team);
     const unresolvedRoster = parseRoster(text, { markKeeper });
     const roster =
@@ -62,7 +62,7 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
     return {
       defaultRows: createRows(roster.players, getActivePlayers(team)),
       errors: roster.errors.filter((error) => !isAmbiguousRowError(error)),
-      ambiguousRowCount: unresolvedRoster.errors.filter(isAmbiguousRowError).length,
+      ambiguousRowErrors: unresolvedRoster.errors.filter(isAmbiguousRowError),
     };
   }, [text, team, ambiguousRowMode]);
 
@@ -78,7 +78,7 @@ export function useRosterPreview(text: string, team: Team): RosterPreview {
   return {
     rows,
     errors,
-    ambiguousRowCount,
+    ambiguousRowErrors,
     ambiguousRowMode,
     setAmbiguousRowMode,
     setRowsSelected,

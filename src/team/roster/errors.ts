@@ -4,8 +4,7 @@ import type { Entry, RosterError } from './types';
 const MAX_EXCERPT_LENGTH = 40;
 
 const EXPLANATION_BY_CAUSE = {
-  ambiguousRow:
-    'could be one player or several. Choose how to read it, or put each player on their own line.',
+  ambiguousRow: 'could be one player or several. Choose how to read it.',
   attachedNumber: 'has a number in the name. Write one player like “Ava 7”.',
   extraColumns: 'has more columns than the header. Take out the extra comma or column.',
   invalidNumber: `needs a shirt number from 0 to ${MAX_SHIRT_NUMBER}, or none.`,

@@ -5,7 +5,7 @@ import { ListCard, Notice, SectionHeader } from '@/components/ui';
 import { formatCount } from '@/lib';
 
 import { SelectableRow } from './SelectableRow';
-import type { AmbiguousRowMode } from '../../roster/types';
+import type { AmbiguousRowMode, RosterError } from '../../roster/types';
 
 const OPTIONS: readonly { mode: AmbiguousRowMode; label: string; example: string }[] = [
   { mode: 'join', label: 'First and last name', example: '“Ava, Smith” is Ava Smith' },
@@ -19,19 +19,19 @@ const OPTIONS: readonly { mode: AmbiguousRowMode; label: string; example: string
 ];
 
 type Props = {
-  rowCount: number;
+  errors: readonly RosterError[];
   value: AmbiguousRowMode;
   onChange: (mode: AmbiguousRowMode) => void;
 };
 
-export function AmbiguousRowQuestion({ rowCount, value, onChange }: Props): ReactElement {
+export function AmbiguousRowQuestion({ errors, value, onChange }: Props): ReactElement {
   return (
     <View className="pt-1">
       <Notice
         tone={value === 'report' ? 'warning' : 'info'}
         icon="help-circle"
-        title={`${formatCount(rowCount, 'line')} with several names`}
-        message="Pick the example that matches your list."
+        title={`${formatCount(errors.length, 'line')} with several names`}
+        message={errors[0]?.message}
       />
       <SectionHeader title="Read as" />
       <View role="radiogroup" aria-label="Read as">

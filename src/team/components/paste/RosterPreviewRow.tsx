@@ -11,12 +11,13 @@ type Props = { row: PreviewRow; onToggle: () => void };
 export function RosterPreviewRow({ row, onToggle }: Props): ReactElement {
   const { player, note, isSelected } = row;
   const selectedVariant = player.nonRotating ? 'keeper' : 'field';
+  const subtitle = [player.nonRotating && 'Keeper, stays on', note].filter(Boolean).join(' · ');
   return (
     <SelectableRow
       role="checkbox"
       accessibilityLabel={formatPlayerLabel(player, note)}
       title={player.name}
-      subtitle={note ?? (player.nonRotating ? 'Keeper, stays on' : undefined)}
+      subtitle={subtitle || undefined}
       color={isSelected ? 'primary' : 'secondary'}
       leading={<Shirt player={player} variant={isSelected ? selectedVariant : 'bench'} />}
       isSelected={isSelected}

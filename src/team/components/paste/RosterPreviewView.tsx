@@ -28,8 +28,8 @@ type Props = {
 };
 
 export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props): ReactElement {
-  const { rows, errors, ambiguousRowCount } = preview;
-  const hasAmbiguousRows = ambiguousRowCount > 0;
+  const { rows, errors, ambiguousRowErrors } = preview;
+  const hasAmbiguousRows = ambiguousRowErrors.length > 0;
   const selectedPlayers = rows.filter((row) => row.isSelected).map((row) => row.player);
   const areAllSelected = selectedPlayers.length === rows.length;
 
@@ -37,7 +37,7 @@ export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props
     <>
       {hasAmbiguousRows && (
         <AmbiguousRowQuestion
-          rowCount={ambiguousRowCount}
+          errors={ambiguousRowErrors}
           value={preview.ambiguousRowMode}
           onChange={preview.setAmbiguousRowMode}
         />
