@@ -9,8 +9,8 @@ type StorageStatus = {
   /** The latest text of each key that storage has not confirmed. null is a removal. */
   pendingWrites: ReadonlyMap<string, string | null>;
   hasFailedWrite: boolean;
-  /** The label of a value that changed while its key was not writable. */
-  blockedWriteLabel?: string;
+  /** The last value that changed while its key was not writable, until that key becomes writable. */
+  blockedWrite?: { key: string; label: string };
 };
 
 export const useStorageStatus = create<StorageStatus>()(() => ({
@@ -31,7 +31,12 @@ export function recordReads(keys: readonly string[], faults: readonly ReadFault[
   const remainingFaults = status.readFaults.filter(
     (fault) => fault.type === 'corrupt' || !keys.includes(fault.key),
   );
-  useStorageStatus.setState({ writableKeys, readFaults: [...remainingFaults, ...faults] });
+  const isUnblocked = status.blockedWrite && writableKeys.has(status.blockedWrite.key);
+  useStorageStatus.setState({
+    writableKeys,
+    readFaults: [...remainingFaults, ...faults],
+    blockedWrite: isUnblocked ? undefined : status.blockedWrite,
+  });
 }
 
 export function dismissReadFaults(): void {

@@ -36,7 +36,7 @@ export async function writeStoredValue<Value>(
   value: Value,
 ): Promise<boolean> {
   if (!useStorageStatus.getState().writableKeys.has(key)) {
-    useStorageStatus.setState({ blockedWriteLabel: label });
+    useStorageStatus.setState({ blockedWrite: { key, label } });
     return false;
   }
   return writeText(key, encodeEnvelope(value));

@@ -20,7 +20,7 @@ function useWriteRetry(): void {
 
 function useStorageNotice(): ComponentProps<typeof Notice> | undefined {
   const hasFailedWrite = useStorageStatus((status) => status.hasFailedWrite);
-  const blockedWriteLabel = useStorageStatus((status) => status.blockedWriteLabel);
+  const blockedWriteLabel = useStorageStatus((status) => status.blockedWrite?.label);
   const readFault = useStorageStatus((status) => status.readFaults[0]);
 
   if (hasFailedWrite) {

@@ -118,6 +118,17 @@ test('clears a read fault when a later read succeeds', async () => {
   expect(getFaultTypes()).toEqual([]);
 });
 
+test('stops reporting a blocked write when a later read succeeds', async () => {
+  failStorage('getItem');
+  await loadFromText(VALID_TEXT);
+  await setCount(1);
+
+  restoreStorage();
+  await useCounter.load();
+
+  expect(useStorageStatus.getState().blockedWrite).toBeUndefined();
+});
+
 test('retries a failed write with the latest state', async () => {
   await useCounter.load();
   failStorage('setItem');
