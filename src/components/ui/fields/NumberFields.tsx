@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { FieldError } from './FieldError';
@@ -31,9 +38,10 @@ export function NumberFields({
   const isValid = error === undefined;
   const isDuration = range.unit === 'duration';
 
-  // iOS ignores selectTextOnFocus with autoFocus, so typing would append to the old value.
+  // iOS applies selectTextOnFocus only after focus(). autoFocus is for Android, which can run
+  // focus() before the field is attached and then shows no keyboard.
   const majorInputRef = useRef<TextInput>(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     majorInputRef.current?.focus();
   }, []);
 
@@ -65,6 +73,7 @@ export function NumberFields({
           value={texts.major}
           onChangeText={(major) => updateTexts({ major })}
           onSubmitEditing={submitTexts}
+          autoFocus
           inputMode="numeric"
           selectTextOnFocus
           className="flex-1"
