@@ -6,7 +6,7 @@ import {
 } from '@tests/support/game-builders';
 
 import { expect, test } from '../support/fixtures';
-import { LARGE_GAME_OPTIONS, launchGame } from '../support/game';
+import { chooseMenuItem, LARGE_GAME_OPTIONS, launchGame } from '../support/game';
 
 /** Taps twice, 150 ms apart, near the right edge of a button, where another control then appears. */
 async function doubleTapButton(page, name) {
@@ -80,6 +80,16 @@ test.describe('a double tap', () => {
 
     await expect(page.getByRole('timer')).toHaveText('19:40');
   });
+});
+
+test('the bench display does not truncate a name with wide letters', async ({ app, page }) => {
+  const names = ['Emma', 'Ava', 'Leo', 'Kai'];
+  await launchGame(app, createRunningGame, { names, onFieldCount: 3 });
+
+  await chooseMenuItem(app, 'Bench display');
+
+  const name = page.getByText('Emma').filter({ visible: true });
+  await expect.poll(() => name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
 
 test.describe('on a 360×640 phone with 7 pairs', () => {

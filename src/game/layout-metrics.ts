@@ -10,7 +10,7 @@ const MIN_LARGE_HEIGHT = 1000;
 /** A small phone, a regular phone or a tablet in portrait orientation. */
 export type SizeClass = 'compact' | 'regular' | 'large';
 
-type LayoutMetrics = { contentWidth: number; sizeClass: SizeClass; fontScale: number };
+export type LayoutMetrics = { contentWidth: number; sizeClass: SizeClass; fontScale: number };
 
 function getSizeClass(width: number, height: number): SizeClass {
   if (height < MIN_REGULAR_HEIGHT) return 'compact';

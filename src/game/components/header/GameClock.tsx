@@ -19,7 +19,7 @@ import { updateGame } from '../../game-store';
 import { type SizeClass, useLayoutMetrics } from '../../layout-metrics';
 import type { LiveGame } from '../../use-live-game';
 
-const MAX_CLOCK_SIZE: Record<SizeClass, number> = { compact: 74, regular: 100, large: 150 };
+const MAX_CLOCK_SIZE: Record<SizeClass, number> = { compact: 74, regular: 100, large: 136 };
 /** Both step buttons and their gaps. */
 const STEP_BUTTONS_WIDTH = 116;
 const CHARACTER_WIDTH_EM = 0.46;

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Side } from '@/components/plan';
-import { estimateMaxNameWidth } from '@/components/player-names';
 import { SectionHeader } from '@/components/ui';
 import {
   getNextRotation,
@@ -13,22 +12,16 @@ import {
   type PlayerGameStat,
   type Rotation,
 } from '@/game-state';
-import { clamp, formatDuration } from '@/lib';
+import { formatDuration } from '@/lib';
 
 import { PlayerTile } from './PlayerTile';
+import { getTileLayout } from './tile-layout';
 import { useLayoutMetrics } from '../../layout-metrics';
 import { shortenNames } from '../../text/short-name';
 import type { GameController } from '../../use-game-controller';
 
 /** Reanimated skips it when the system asks for reduced motion. */
 const MOVE_TRANSITION = LinearTransition.duration(320);
-const NAME_FONT_SIZE = 13;
-const TIME_CHARACTER_WIDTH = 9;
-/** The shirt, the paddings and the gap between tiles. */
-const TILE_INSET = 58;
-const LARGE_TILE_SCALE = 1.55;
-/** More players would not fit on a tablet as large tiles. */
-const MAX_LARGE_TILE_COUNT = 12;
 
 const SECTIONS = [
   { position: 'field', title: 'Field' },
@@ -44,18 +37,13 @@ function getSide(rotation: Rotation | undefined, playerId: string): Side | undef
 type Props = { controller: GameController };
 
 export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): ReactElement {
-  const { contentWidth, fontScale, sizeClass } = useLayoutMetrics();
+  const layoutMetrics = useLayoutMetrics();
   const players = useMemo(() => shortenNames(game.players), [game.players]);
   const nextRotation = getNextRotation(game, nowMs)?.rotation;
   const stats = getPlayerStats(game, nowMs);
   stats.sort((a, b) => Number(a.player.nonRotating) - Number(b.player.nonRotating));
 
-  const isLarge = sizeClass === 'large' && players.length <= MAX_LARGE_TILE_COUNT;
-  const nameWidth = estimateMaxNameWidth(players, NAME_FONT_SIZE);
-  const timeWidth = formatDuration(game.config.lengthSec).length * TIME_CHARACTER_WIDTH;
-  const textWidth = Math.max(nameWidth, timeWidth) * fontScale;
-  const minTileWidth = (TILE_INSET + textWidth) * (isLarge ? LARGE_TILE_SCALE : 1);
-  const columnCount = clamp(Math.floor(contentWidth / minTileWidth), 2, 4);
+  const { size, columnCount } = getTileLayout(players, game.config.lengthSec, layoutMetrics);
   // Rounded down, because three widths of 33.333…% can add up to more than one row.
   const tileWidthPercent = Math.floor(1000 / columnCount) / 10;
 
@@ -70,7 +58,7 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
         <PlayerTile
           stat={stat}
           displayedPlayer={getPlayer({ players }, playerId)}
-          size={isLarge ? 'large' : 'regular'}
+          size={size}
           side={getSide(nextRotation, playerId)}
           onPress={() => openSheet({ type: 'player', playerId })}
         />

@@ -7,6 +7,7 @@ import type { GamePlayer, LineupPlayer, PlayerGameStat } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
+import type { TileSize } from './tile-layout';
 import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
 
 const METRICS_BY_SIZE = {
@@ -18,11 +19,11 @@ const METRICS_BY_SIZE = {
     timeSize: 19,
   },
   large: {
-    paddingClass: 'px-3.5 pb-1.5 pt-2.5',
+    paddingClass: 'px-3.5 pb-1 pt-2',
     gapClass: 'gap-3',
-    shirtSize: 46,
+    shirtSize: 44,
     nameVariant: 'heading',
-    timeSize: 30,
+    timeSize: 27,
   },
 } as const;
 
@@ -37,7 +38,7 @@ type Props = {
   stat: PlayerGameStat;
   /** Has the name to display. Its identity is stable, so a tick does not redraw the shirt. */
   displayedPlayer: GamePlayer;
-  size: keyof typeof METRICS_BY_SIZE;
+  size: TileSize;
   /** The player's part in the next rotation. */
   side: Side | undefined;
   onPress: () => void;

@@ -10,6 +10,7 @@ import { PulsingOutline } from './PulsingOutline';
 import { RotationPairs } from './RotationPairs';
 import type { DisplayedRotation } from '../../displayed-rotation';
 import { openRotationSheet, recordRotationOnTime, skipNextRotation } from '../../game-commands';
+import { useLayoutMetrics } from '../../layout-metrics';
 import {
   formatCountdown,
   formatRotationPosition,
@@ -42,6 +43,7 @@ type Props = { controller: GameController; displayed: DisplayedRotation };
 
 export function NextRotationCard({ controller, displayed }: Props): ReactElement {
   const { game, nowMs } = controller;
+  const { sizeClass } = useLayoutMetrics();
   const { rotation, phase, isAutoCompleted } = displayed;
   const { cardClass, color, captionColor, icon } = STYLE_BY_PHASE[phase];
   const title = formatRotationTitle(game, displayed);
@@ -71,7 +73,7 @@ export function NextRotationCard({ controller, displayed }: Props): ReactElement
                 {position}
               </AppText>
             </View>
-            <Numeral size={44} color={color}>
+            <Numeral size={sizeClass === 'large' ? 60 : 44} color={color}>
               {countdown}
             </Numeral>
           </View>
