@@ -19,7 +19,7 @@ type Props = { controller: GameController };
 
 /** The scrolling part of the Game screen: what happens next, then the players. */
 export function GameContent({ controller }: Props): ReactElement {
-  const { game, nowMs } = controller;
+  const { game, nowMs, openSheet } = controller;
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const displayed = getDisplayedRotation(game, nowMs);
@@ -43,7 +43,7 @@ export function GameContent({ controller }: Props): ReactElement {
           <GameNotices controller={controller} />
         </View>
         <NotificationHint />
-        <PlayerGrid controller={controller} />
+        <PlayerGrid game={game} nowMs={nowMs} openSheet={openSheet} />
       </View>
     </ScrollView>
   );

@@ -16,13 +16,13 @@ import { OpenSheet } from './OpenSheet';
 
 function GameView(liveGame: LiveGame): ReactElement {
   const controller = useGameController(liveGame);
-  const { sheet } = controller;
+  const { sheet, openSheet } = controller;
   // The header has no guard, because repeated taps on −10s and +10s are deliberate.
   const guard = <DoubleTapGuard controller={controller} />;
   return (
     <Screen
       headerSurface="scoreboard"
-      header={<GameHeader controller={controller} />}
+      header={<GameHeader {...liveGame} openSheet={openSheet} />}
       scrollable={false}
       footer={
         <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IconButton, ScreenHeader } from '@/components/ui';
 
@@ -7,9 +7,13 @@ import { GameProgress } from './GameProgress';
 import type { GameController } from '../../use-game-controller';
 import { GameStatus } from '../GameStatus';
 
-type Props = { controller: GameController };
+type Props = Pick<GameController, 'game' | 'nowMs' | 'openSheet'>;
 
-export function GameHeader({ controller: { game, nowMs, openSheet } }: Props): ReactElement {
+export const GameHeader = memo(function GameHeader({
+  game,
+  nowMs,
+  openSheet,
+}: Props): ReactElement {
   return (
     <>
       <ScreenHeader
@@ -27,4 +31,4 @@ export function GameHeader({ controller: { game, nowMs, openSheet } }: Props): R
       <GameProgress game={game} nowMs={nowMs} />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -34,9 +34,13 @@ function getSide(rotation: Rotation | undefined, playerId: string): Side | undef
   return rotation?.onIds.includes(playerId) ? 'on' : undefined;
 }
 
-type Props = { controller: GameController };
+type Props = Pick<GameController, 'game' | 'nowMs' | 'openSheet'>;
 
-export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): ReactElement {
+export const PlayerGrid = memo(function PlayerGrid({
+  game,
+  nowMs,
+  openSheet,
+}: Props): ReactElement {
   const layoutMetrics = useLayoutMetrics();
   const players = useMemo(() => shortenNames(game.players), [game.players]);
   const nextRotation = getNextRotation(game, nowMs)?.rotation;
@@ -47,8 +51,13 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
   // Rounded down, because three widths of 33.333…% can add up to more than one row.
   const tileWidthPercent = Math.floor(1000 / columnCount) / 10;
 
-  function renderTile(stat: PlayerGameStat): ReactElement {
-    const playerId = stat.player.id;
+  const openPlayerSheet = useCallback(
+    (playerId: string) => openSheet({ type: 'player', playerId }),
+    [openSheet],
+  );
+
+  function renderTile({ player, playedSec, targetSec }: PlayerGameStat): ReactElement {
+    const playerId = player.id;
     return (
       <Animated.View
         key={playerId}
@@ -56,11 +65,13 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
         style={{ width: `${tileWidthPercent}%`, padding: 4 }}
       >
         <PlayerTile
-          stat={stat}
+          {...player}
+          playedSec={playedSec}
+          targetSec={targetSec}
           displayedPlayer={getPlayer({ players }, playerId)}
           size={size}
           side={getSide(nextRotation, playerId)}
-          onPress={() => openSheet({ type: 'player', playerId })}
+          onPress={openPlayerSheet}
         />
       </Animated.View>
     );
@@ -86,4 +97,4 @@ export function PlayerGrid({ controller: { game, nowMs, openSheet } }: Props): R
 
   // One parent for all sections keeps a tile mounted, and so animated, when it changes section.
   return <View className="-mx-1 flex-row flex-wrap">{SECTIONS.flatMap(renderSection)}</View>;
-}
+});

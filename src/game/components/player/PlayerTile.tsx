@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { type Side, STYLE_BY_SIDE } from '@/components/plan';
 import { AppText, Icon, type IconName, Numeral, Shirt } from '@/components/ui';
-import type { GamePlayer, LineupPlayer, PlayerGameStat } from '@/game-state';
+import type { GamePlayer, LineupPlayer } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
@@ -29,26 +29,35 @@ const METRICS_BY_SIZE = {
 
 type Marker = { icon: IconName; color: ColorToken };
 
-function getMarker(player: LineupPlayer, side: Side | undefined): Marker | undefined {
+function getMarker(nonRotating: boolean, side: Side | undefined): Marker | undefined {
   if (side) return STYLE_BY_SIDE[side];
-  return player.nonRotating ? { icon: 'lock-closed', color: 'secondary' } : undefined;
+  return nonRotating ? { icon: 'lock-closed', color: 'secondary' } : undefined;
 }
 
-type Props = {
-  stat: PlayerGameStat;
-  /** Has the name to display. Its identity is stable, so a tick does not redraw the shirt. */
+/** Each prop is a primitive or has a stable identity, so only a tile that has changed renders. */
+type Props = LineupPlayer & {
+  /** Has the shortened name. */
   displayedPlayer: GamePlayer;
+  playedSec: number;
+  targetSec: number;
   size: TileSize;
   /** The player's part in the next rotation. */
   side: Side | undefined;
-  onPress: () => void;
+  onPress: (playerId: string) => void;
 };
 
-export function PlayerTile({ stat, displayedPlayer, size, side, onPress }: Props): ReactElement {
-  const { player, playedSec, targetSec } = stat;
+export const PlayerTile = memo(function PlayerTile({
+  displayedPlayer,
+  playedSec,
+  targetSec,
+  size,
+  side,
+  onPress,
+  ...player
+}: Props): ReactElement {
   const { paddingClass, gapClass, shirtSize, nameVariant, timeSize } = METRICS_BY_SIZE[size];
   const shirtVariant = getShirtVariant(player);
-  const marker = getMarker(player, side);
+  const marker = getMarker(player.nonRotating, side);
   const position = formatPlayerPosition(player);
   const playedTime = formatDuration(playedSec);
   const playedPercent = Math.min(100, (100 * playedSec) / Math.max(1, targetSec));
@@ -58,7 +67,7 @@ export function PlayerTile({ stat, displayedPlayer, size, side, onPress }: Props
     <Pressable
       role="button"
       aria-label={side ? `${label}, ${side} next` : label}
-      onPress={onPress}
+      onPress={() => onPress(player.id)}
       className={`grow rounded-tile border border-border bg-card active:opacity-70 ${paddingClass}`}
     >
       <View className={`flex-row items-center ${gapClass}`}>
@@ -95,4 +104,4 @@ export function PlayerTile({ stat, displayedPlayer, size, side, onPress }: Props
       )}
     </Pressable>
   );
-}
+});
