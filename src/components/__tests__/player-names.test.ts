@@ -25,3 +25,10 @@ test('treats names that differ only in case as duplicates', () => {
 test('estimates a CJK character at one em', () => {
   expect(estimateMaxNameWidth([{ name: 'Isla' }, { name: '佐藤芽衣' }], 10)).toBe(40);
 });
+
+test.each([
+  ['Emma', 314],
+  ['Lili', 174],
+])('estimates %s from the width of each letter', (name, expectedWidth) => {
+  expect(estimateMaxNameWidth([{ name }], 100)).toBeCloseTo(expectedWidth);
+});

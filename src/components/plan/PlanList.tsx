@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { getNextRotation, getOverdueRotations, type Game, type Rotation } from '@/game-state';
@@ -34,7 +34,12 @@ type Props = {
 };
 
 /** The headline, the virtualized timeline and the chart, scrolling as one list. */
-export function PlanList({ game, nowMs, onEdit, onReset }: Props): ReactElement {
+export const PlanList = memo(function PlanList({
+  game,
+  nowMs,
+  onEdit,
+  onReset,
+}: Props): ReactElement {
   const [selectedTab, setSelectedTab] = useState<PlanTab>('rotations');
   const [isExpanded, setIsExpanded] = useState(false);
   const layout = usePairLayout(game);
@@ -93,7 +98,8 @@ export function PlanList({ game, nowMs, onEdit, onReset }: Props): ReactElement 
       }
       ListFooterComponent={<PlanChart game={game} nowMs={nowMs} />}
       contentContainerClassName={`${CONTENT_COLUMN_CLASS} pb-5 pt-1`}
+      initialNumToRender={ROWS_PER_SCREEN[layout]}
       windowSize={7}
     />
   );
-}
+});

@@ -41,6 +41,7 @@ export function PlanView({
     (rotation: Rotation) => setPlanSheet({ type: 'editor', rotation }),
     [],
   );
+  const openResetSheet = useCallback(() => setPlanSheet({ type: 'reset' }), []);
 
   function closeSheet(): void {
     setPlanSheet(undefined);
@@ -88,12 +89,7 @@ export function PlanView({
       footer={footer}
       sheet={renderSheet()}
     >
-      <PlanList
-        game={displayedGame}
-        nowMs={nowMs}
-        onEdit={openEditor}
-        onReset={() => setPlanSheet({ type: 'reset' })}
-      />
+      <PlanList game={displayedGame} nowMs={nowMs} onEdit={openEditor} onReset={openResetSheet} />
     </Screen>
   );
 }

@@ -39,6 +39,9 @@ export function useRotationDraft(game: Game, rotation: Rotation): RotationDraftS
   }
 
   function submitDraft(): DraftResult {
+    // Before kick-off the result does not depend on the time, so the planner need not run again.
+    if (game.state === 'ready') return preview;
+
     const nowMs = Date.now();
     const result = applyDraft(game, draft, nowMs);
     if (!result.ok) setPreviewMs(nowMs);

@@ -29,7 +29,7 @@ function GameSetupForm({ draft }: { draft: GameDraft }): ReactElement {
     Keyboard.dismiss();
     // Edits are saved as they happen, but first values that were accepted unchanged are not.
     runGuarded(
-      () => saveTeamConfig(draft.team.id, draft.config),
+      () => (draft.team.config ? undefined : saveTeamConfig(draft.team.id, draft.config)),
       () => navigation.navigate('Lineup', { teamId: draft.team.id }),
     );
   }
