@@ -1,5 +1,11 @@
 import { pauseClock } from '@/game-state';
-import { createPausedGame, createReadyGame, NOW_MS } from '@tests/support/game-builders';
+import {
+  createPausedGame,
+  createPlayer,
+  createPlayers,
+  createReadyGame,
+  NOW_MS,
+} from '@tests/support/game-builders';
 import { createDisruptedGame } from '@tests/support/history-builders';
 import { createGameWithClosedRotations } from '@tests/support/plan-builders';
 import { createReturningCoachData } from '@tests/support/setup-builders';
@@ -71,6 +77,18 @@ test('a plan with quarters and a clock that counts down', async ({ app }) => {
 test('a plan without bench players', async ({ app }) => {
   await openPlan(app, { playerCount: 5, hasKeeper: true, config: { onFieldCount: 6 } });
   await app.captureScreen('plan-no-bench', 'No bench players');
+});
+
+test('a plan with a non-rotating player on the bench', async ({ app, page }) => {
+  const players = [
+    ...createPlayers({ hasKeeper: true }),
+    createPlayer('Gus', { nonRotating: true }),
+  ];
+  await openGamePlan(app, createReadyGame({ players, onFieldCount: 6 }));
+  await app.captureScreen('plan-reserve', 'Gus isn’t in the plan');
+
+  await scrollToChart(page);
+  await app.captureScreen('plan-reserve-chart', 'Not rotating');
 });
 
 test('a plan with a keeper for each half', async ({ app }) => {
