@@ -9,7 +9,11 @@ test('a typed and pasted squad survives a restart', async ({ app, page }) => {
 
   await app.pressButton('Add player');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
-  await page.keyboard.type('Ava\nNoah\n');
+  for (const name of ['Ava', 'Noah']) {
+    await app.enterText('Name', name);
+    await page.keyboard.press('Enter');
+    await app.expectText(`${name} added`);
+  }
   await app.pressButton('Done');
 
   await app.pressButton('Paste a list');
