@@ -16,8 +16,8 @@ const LINE_HEIGHT_EM = 1.5;
 const NUMBER_WIDTH_EM = 1.6;
 /** The height that the rows may take before the card would reach the footer. */
 const MAX_ROWS_HEIGHT: Record<SizeClass, number> = { compact: 180, regular: 230, large: 260 };
-/** The paddings of the card and of one side, and half the gap between the sides. */
-const SIDE_INSET = 37;
+/** The paddings and half the gap of one side, with a tolerance for the estimated name width. */
+const SIDE_INSET = 42;
 
 type Props = { pairs: readonly RotationPair[]; isEditable: boolean };
 
