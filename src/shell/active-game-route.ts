@@ -24,7 +24,7 @@ export function openActiveGame(): void {
   if (!navigationRef.isReady() || !useGameStore.getState().game || isGameVisible()) return;
 
   // A reset would remove the Game route, which ends a rehearsal.
-  const hasGameRoute = navigationRef.getRootState().routes.some((route) => route.name === 'Game');
+  const hasGameRoute = navigationRef.getRootState()?.routes.some((route) => route.name === 'Game');
   if (hasGameRoute) navigationRef.dispatch(StackActions.popTo('Game'));
   else navigationRef.reset(getActiveGameStackState());
 }
