@@ -2,6 +2,7 @@ import type { Side } from '@/components/plan';
 import {
   type ClockReading,
   type Game,
+  getBreakEndMs,
   getLineup,
   getNextRotation,
   getOverdueRotations,
@@ -39,7 +40,9 @@ export function getGamePrompt(game: Game, nowMs: number): GamePrompt | undefined
     const rotationIds = getOverdueRotations(game, nowMs).map(({ id }) => id);
     return { key: `catchUp:${rotationIds.join()}`, sheet: { type: 'catchUp' } };
   }
-  if (isKeeperChoiceDue(game)) return { key: 'keeper', sheet: { type: 'halfTimeKeeper' } };
+  if (isKeeperChoiceDue(game)) {
+    return { key: `keeper:${getBreakEndMs(game)}`, sheet: { type: 'halfTimeKeeper' } };
+  }
   return undefined;
 }
 

@@ -4,9 +4,10 @@ import { showToast } from '@/components/ui';
 import { getOverdueRotations } from '@/game-state';
 import { useHapticFeedback } from '@/preferences';
 
-import { type GameSheet, getGamePrompt, isSheetApplicable } from './game-sheet';
+import { type GameSheet, isSheetApplicable } from './game-sheet';
 import type { GameTransition } from './game-store';
 import { applyLineupChange } from './lineup-change';
+import { useGamePrompt } from './use-game-prompt';
 import { type LiveGame, readLiveGame } from './use-live-game';
 
 /** The live game of a screen, with its open sheet and the ways to change both. */
@@ -25,18 +26,15 @@ export type GameController = LiveGame & {
 export function useGameController({ game, nowMs }: LiveGame): GameController {
   const playHaptic = useHapticFeedback();
   const [requestedSheet, setRequestedSheet] = useState<GameSheet>();
-  const [dismissedPromptKey, setDismissedPromptKey] = useState<string>();
+  const { promptSheet, dismissPrompt } = useGamePrompt({ game, nowMs });
 
-  const prompt = getGamePrompt(game, nowMs);
-  if (!prompt && dismissedPromptKey !== undefined) setDismissedPromptKey(undefined);
   if (requestedSheet && !isSheetApplicable(requestedSheet, game, nowMs)) {
     setRequestedSheet(undefined);
   }
-  const promptSheet = prompt?.key === dismissedPromptKey ? undefined : prompt?.sheet;
   const sheet = requestedSheet ?? promptSheet;
 
   function closeSheet(): void {
-    if (prompt && prompt.sheet.type === sheet?.type) setDismissedPromptKey(prompt.key);
+    dismissPrompt(sheet);
     setRequestedSheet(undefined);
   }
 
