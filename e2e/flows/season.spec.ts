@@ -1,11 +1,9 @@
-import { createFinishedGame } from '@tests/support/game-builders';
+import { createFinishedGame, SEC_PER_WEEK } from '@tests/support/game-builders';
 import { NETBALL_OPTIONS } from '@tests/support/history-builders';
 import { createReturningCoachData } from '@tests/support/setup-builders';
 
 import { expect, test } from '../support/fixtures';
 import { openLineup } from '../support/lineup';
-
-const SEC_PER_WEEK = 7 * 24 * 60 * 60;
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 

@@ -2,7 +2,7 @@ import { createStoredTeams, createTeam } from '@tests/support/team-builders';
 
 import { test } from '../support/fixtures';
 
-test('a coach subscribes to add a seventh player and still has Pro after a restart', async ({
+test('a coach subscribes to add a seventh player and still has Pro after a relaunch', async ({
   app,
   page,
 }) => {

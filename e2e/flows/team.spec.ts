@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('a typed and pasted squad survives a restart', async ({ app, page }) => {
+test('a typed and pasted squad survives a relaunch', async ({ app, page }) => {
   await app.launch();
   await app.pressButton('Create your first team');
   await app.enterText('Team name', 'Harbour Hawks');

@@ -2,6 +2,7 @@ import { createPausedGame } from '@tests/support/game-builders';
 import { START_TIME_MS } from '@tests/support/stored-data';
 
 import { expect, test } from '../support/fixtures';
+import { launchWithGame } from '../support/game';
 
 /** Runs in the page. Records each sound that plays to its end, and each utterance. */
 function recordAudio() {
@@ -17,7 +18,7 @@ function recordAudio() {
 test('the real audio adapter plays the chime and says the names', async ({ app, page }) => {
   const game = createPausedGame({ elapsedSec: 265, nowMs: START_TIME_MS });
   await page.addInitScript(recordAudio);
-  await app.launch({ storedData: { activeGame: { game } } });
+  await launchWithGame(app, game);
 
   await app.pressButton('Resume');
   await app.advanceTime(5);

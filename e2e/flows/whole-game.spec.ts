@@ -1,3 +1,5 @@
+import { SEC_PER_MINUTE } from '@/lib';
+
 import { expect, test } from '../support/fixtures';
 
 const PLAYER_NAMES = ['Ava', 'Noah', 'Mia', 'Leo', 'Zoe', 'Kai'];
@@ -7,10 +9,10 @@ const FULL_TIME_SEC = 2400;
 /** Returns the first m:ss in the accessible name of locator, in seconds. */
 async function readDurationSec(locator) {
   const [, minutes, seconds] = (await locator.getAttribute('aria-label')).match(/(\d+):(\d\d)/);
-  return Number(minutes) * 60 + Number(seconds);
+  return Number(minutes) * SEC_PER_MINUTE + Number(seconds);
 }
 
-async function createTeam(app) {
+async function enterNewTeam(app) {
   await app.pressButton('Create your first team');
   await app.enterText('Team name', 'Harbour Hawks');
   await app.pressControl('radio', 'Futsal');
@@ -56,7 +58,7 @@ async function followPlanUntil(app, page, endSec) {
 
 test('a new coach plays a whole game, with an injury and a reload', async ({ app, page }) => {
   await app.launch();
-  await createTeam(app);
+  await enterNewTeam(app);
   await startFourASideGame(app);
 
   await followPlanUntil(app, page, 300);

@@ -2,6 +2,7 @@ import { createRunningGame } from '@tests/support/game-builders';
 import { START_TIME_MS } from '@tests/support/stored-data';
 
 import { test } from '../support/fixtures';
+import { launchWithGame } from '../support/game';
 
 const game = createRunningGame({ elapsedSec: 140, nowMs: START_TIME_MS });
 
@@ -20,7 +21,7 @@ test('unreadable data', async ({ app }) => {
 });
 
 test('failed save', async ({ app, page }) => {
-  await app.launch({ storedData: { activeGame: { game } } });
+  await launchWithGame(app, game);
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new Error('Simulated write failure');
@@ -32,6 +33,6 @@ test('failed save', async ({ app, page }) => {
 
 test('unexpected error', async ({ app }) => {
   const rotations = game.rotations.map((row) => ({ ...row, onIds: ['unknown-player'] }));
-  await app.launch({ storedData: { activeGame: { game: { ...game, rotations } } } });
+  await launchWithGame(app, { ...game, rotations });
   await app.captureScreen('app-unexpected-error', 'Something went wrong');
 });

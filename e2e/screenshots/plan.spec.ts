@@ -8,21 +8,20 @@ import {
 } from '@tests/support/game-builders';
 import { createDisruptedGame } from '@tests/support/history-builders';
 import { createGameWithClosedRotations } from '@tests/support/plan-builders';
-import { createReturningCoachData } from '@tests/support/setup-builders';
 
 import { test } from '../support/fixtures';
+import { chooseMenuItem, launchWithGame } from '../support/game';
+import { openLineup } from '../support/lineup';
 import { LONG_NAMES } from '../support/long-names';
 
 async function openPlan(app, options) {
-  await app.launch({ storedData: createReturningCoachData(options) });
-  await app.pressButton('Play Harbour Hawks');
+  await openLineup(app, options);
   await app.pressButton('Build plan');
 }
 
 async function openGamePlan(app, game) {
-  await app.launch({ storedData: { activeGame: { game } } });
-  await app.pressButton('Game menu');
-  await app.pressButton('View plan');
+  await launchWithGame(app, game);
+  await chooseMenuItem(app, 'View plan');
 }
 
 async function scrollToChart(page) {

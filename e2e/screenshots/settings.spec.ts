@@ -2,6 +2,7 @@ import { createReadyGame, createRunningGame } from '@tests/support/game-builders
 import { START_TIME_MS } from '@tests/support/stored-data';
 
 import { expect, test } from '../support/fixtures';
+import { launchWithGame } from '../support/game';
 
 test('settings @layout', async ({ app, page }) => {
   await app.launch({ path: '/?notifications=denied' });
@@ -21,8 +22,7 @@ test('settings with sound off', async ({ app }) => {
 });
 
 test('notification permission', async ({ app }) => {
-  const storedData = { activeGame: { game: createReadyGame() } };
-  await app.launch({ storedData, path: '/?notifications=requestable' });
+  await launchWithGame(app, createReadyGame(), '/?notifications=requestable');
   await app.captureScreen('game-notification-explanation', 'Allow notifications');
 
   await app.pressButton('Start');
@@ -31,7 +31,7 @@ test('notification permission', async ({ app }) => {
 
 test('notification hint @layout', async ({ app, page }) => {
   const game = createRunningGame({ elapsedSec: 12, nowMs: START_TIME_MS });
-  await app.launch({ storedData: { activeGame: { game } }, path: '/?notifications=denied' });
+  await launchWithGame(app, game, '/?notifications=denied');
   await app.captureScreen('game-notification-hint', 'Notifications are off');
 
   await expect(page.getByTestId('rotation-card-upcoming')).toBeInViewport({ ratio: 1 });
@@ -39,7 +39,7 @@ test('notification hint @layout', async ({ app, page }) => {
 
 test('warning on another screen', async ({ app }) => {
   const game = createRunningGame({ elapsedSec: 265, nowMs: START_TIME_MS });
-  await app.launch({ storedData: { activeGame: { game } } });
+  await launchWithGame(app, game);
   await app.pressButton('Back');
   await app.pressButton('Settings');
   await app.advanceTime(5);

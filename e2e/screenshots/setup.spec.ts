@@ -1,6 +1,6 @@
 import { createFinishedGame, createRunningGame } from '@tests/support/game-builders';
 import { createStoredHistory, createSummary } from '@tests/support/history-builders';
-import { createReturningCoachData } from '@tests/support/setup-builders';
+import { createReturningCoachData, TEAM_WITH_KEEPER } from '@tests/support/setup-builders';
 import { START_TIME_MS } from '@tests/support/stored-data';
 
 import { test } from '../support/fixtures';
@@ -12,7 +12,6 @@ const LARGE_TEAM = {
   hasKeeper: true,
   config: { onFieldCount: 11, lengthSec: 4200 },
 };
-const TEAM_WITH_KEEPER = { hasKeeper: true, config: { onFieldCount: 6 } };
 
 async function openSetup(app, options) {
   await openLineup(app, options);

@@ -2,14 +2,11 @@ import { createFinishedGame } from '@tests/support/game-builders';
 import { createDisruptedGame, finishGame, NETBALL_OPTIONS } from '@tests/support/history-builders';
 
 import { test } from '../support/fixtures';
+import { launchWithGame } from '../support/game';
 import { LONG_NAMES } from '../support/long-names';
 
-async function openSummary(app, game) {
-  await app.launch({ storedData: { activeGame: { game } } });
-}
-
 test('summary of an even game, discarded or saved', async ({ app }) => {
-  await openSummary(app, createFinishedGame({ hasKeeper: true }));
+  await launchWithGame(app, createFinishedGame({ hasKeeper: true }));
   await app.captureScreen('summary-even', 'Everyone got a fair go');
 
   await app.pressButton('Discard');
@@ -21,27 +18,27 @@ test('summary of an even game, discarded or saved', async ({ app }) => {
 });
 
 test('summary of an uneven game', async ({ app }) => {
-  await openSummary(app, createFinishedGame(NETBALL_OPTIONS));
+  await launchWithGame(app, createFinishedGame(NETBALL_OPTIONS));
   await app.captureScreen('summary-uneven', 'got less time');
 });
 
 test('summary with an injury and a late arrival', async ({ app }) => {
-  await openSummary(app, finishGame(createDisruptedGame()));
+  await launchWithGame(app, finishGame(createDisruptedGame()));
   await app.captureScreen('summary-injury-late-arrival', 'Ava got injured');
 });
 
 test('summary with two keepers', async ({ app }) => {
-  await openSummary(app, createFinishedGame({ hasKeeper: true, plannedKeeperId: 'ava' }));
+  await launchWithGame(app, createFinishedGame({ hasKeeper: true, plannedKeeperId: 'ava' }));
   await app.captureScreen('summary-two-keepers', 'In goal');
 });
 
 test('summary of a game that ended early', async ({ app }) => {
-  await openSummary(app, createFinishedGame({ elapsedSec: 1630, hasKeeper: true }));
+  await launchWithGame(app, createFinishedGame({ elapsedSec: 1630, hasKeeper: true }));
   await app.captureScreen('summary-ended-early', 'Ended early');
 });
 
 test('summary of a large squad @layout', async ({ app }) => {
   const game = createDisruptedGame({ names: LONG_NAMES, onFieldCount: 11, lengthSec: 14_400 });
-  await openSummary(app, finishGame(game));
+  await launchWithGame(app, finishGame(game));
   await app.captureScreen('summary-large-squad', 'Minutes played');
 });

@@ -10,6 +10,7 @@ import {
 } from '@tests/support/team-builders';
 
 import { test } from '../support/fixtures';
+import { LONG_TEAM_NAME } from '../support/long-names';
 
 const TWO_TEAMS = createStoredTeams([createTeam({ hasKeeper: true }), createSecondTeam()]);
 const LIVE_GAME_OPTIONS = { elapsedSec: 740, followsPlan: true, nowMs: START_TIME_MS };
@@ -68,11 +69,10 @@ test('demo game in progress', async ({ app }) => {
 });
 
 test('long team names @layout', async ({ app }) => {
-  const name = 'Wollongong Wanderers Under 12 Girls Gold';
   const teams = [
-    createTeam({ name, sport: 'Australian rules', playerCount: 18 }),
+    createTeam({ name: LONG_TEAM_NAME, sport: 'Australian rules', playerCount: 18 }),
     createSecondTeam({ name: 'Northern Beaches Touch Football Veterans', playerCount: 0 }),
   ];
   await app.launch({ storedData: createStoredTeams(teams) });
-  await app.captureScreen('teams-long-names', name);
+  await app.captureScreen('teams-long-names', LONG_TEAM_NAME);
 });

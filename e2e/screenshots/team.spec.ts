@@ -2,6 +2,7 @@ import { PRO_ENTITLEMENT } from '@tests/support/subscription-builders';
 import { createSecondTeam, createStoredTeams, createTeam } from '@tests/support/team-builders';
 
 import { test } from '../support/fixtures';
+import { LONG_NAMES, LONG_TEAM_NAME } from '../support/long-names';
 
 const CHAT_TEXT =
   'Team for Saturday:\n• Ava 4\n• Ruby #3\n• Theo (6)\n• Priya (GK)\n• Omar 7\n• Jack 140\n• Nina 17\nThanks, Jo';
@@ -59,11 +60,7 @@ test('free limit reached', async ({ app }) => {
 });
 
 test('over the free limit with long names @layout', async ({ app }) => {
-  const names = Array.from(
-    { length: 18 },
-    (_, index) => `Wilhelmina Featherstonehaugh ${String.fromCharCode(65 + index)}`,
-  );
-  const team = createTeam({ name: 'Wollongong Wanderers Under 12 Girls Gold', names });
+  const team = createTeam({ name: LONG_TEAM_NAME, names: LONG_NAMES });
   team.players[0].nonRotating = true;
   await openTeam(app, team);
   await app.captureScreen('team-over-limit', 'All 18 stay in your squad.');

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { MS_PER_SEC } from '@/lib';
 import { encodeStoredData, START_TIME_MS } from '@tests/support/stored-data';
 
 /** Removes the focus ring and the teal switch thumb, which only the browser preview draws. */
@@ -71,11 +72,11 @@ export const test = base.extend({
         await page.getByRole('heading').first().waitFor();
       },
 
-      /** The system time stands still between calls. */
+      /** The system time is fixed between calls. */
       async advanceTime(durationSec) {
-        nowMs += durationSec * 1000;
+        nowMs += durationSec * MS_PER_SEC;
         await page.clock.setFixedTime(nowMs);
-        await page.clock.fastForward(durationSec * 1000);
+        await page.clock.fastForward(durationSec * MS_PER_SEC);
       },
 
       async pressControl(role, name) {

@@ -12,3 +12,6 @@ const SURNAMES = ['Featherstone-Okafor', 'Papadopoulos-Nguyen', 'Vandenberg-Will
 export const LONG_NAMES = SURNAMES.flatMap((surname) =>
   FIRST_NAMES.map((firstName) => `${firstName} ${surname}`),
 );
+
+/** 40 characters, which is the maximum. */
+export const LONG_TEAM_NAME = 'Wollongong Wanderers Under 12 Girls Gold';

@@ -1,8 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { FIRST_PAIRS } from '@tests/support/alert-driver';
 import { advanceTime, pressButton } from '@tests/support/app-driver';
-import { createReadyGame } from '@tests/support/game-builders';
+import { createReadyGame, FIRST_PAIRS_TEXT } from '@tests/support/game-builders';
 import { launchGame } from '@tests/support/game-driver';
 
 describe('acceptance check 6: warning', () => {
@@ -25,7 +24,7 @@ describe('acceptance check 6: warning', () => {
     await advanceTime(270);
 
     expect(services.audio.playedCues).toEqual([
-      { type: 'warning', speech: `Prepare subs. ${FIRST_PAIRS}` },
+      { type: 'warning', speech: `Prepare subs. ${FIRST_PAIRS_TEXT}` },
     ]);
     expect(services.vibration.playedPatterns).toEqual(['warning']);
   });

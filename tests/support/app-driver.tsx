@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { resetAllStores } from 'zustand';
 
 import { App } from '@/App';
+import { MS_PER_SEC } from '@/lib';
 
 import { emitAppState } from './app-state';
 import { createFakeServices } from './fake-services';
@@ -24,7 +25,7 @@ export async function launchApp({ storedData = {}, services = createFakeServices
 
 /** Kills the process with no background event, and launches the app again after afterSec. */
 export async function relaunchApp({ afterSec = 0, services } = {}) {
-  const launchMs = Date.now() + afterSec * 1000;
+  const launchMs = Date.now() + afterSec * MS_PER_SEC;
   screen.unmount();
   resetAllStores();
   jest.clearAllTimers();
@@ -34,7 +35,7 @@ export async function relaunchApp({ afterSec = 0, services } = {}) {
 
 /** Advances the system time and runs the timers that fall due. */
 export async function advanceTime(durationSec) {
-  await act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
+  await act(() => jest.advanceTimersByTimeAsync(durationSec * MS_PER_SEC));
 }
 
 export async function setAppState(state) {
@@ -45,7 +46,7 @@ export async function setAppState(state) {
 /** Leaves the app for durationSec, during which no timer runs, and returns to it. */
 export async function suspendApp(durationSec) {
   await setAppState('background');
-  jest.setSystemTime(Date.now() + durationSec * 1000);
+  jest.setSystemTime(Date.now() + durationSec * MS_PER_SEC);
   await setAppState('active');
 }
 

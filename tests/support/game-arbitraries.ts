@@ -154,7 +154,7 @@ type GameScenario = { options: GameOptions; actions: GameAction[] };
 /** before is the game resolved at nowMs, and game is the result of action. */
 export type ScenarioStep = { before: Game; action: GameAction; game: Game; nowMs: number };
 
-/** The default weight is 5. Nothing applies after endGame, and little while the clock stands. */
+/** The default weight is 5. Nothing applies after endGame, and few actions while paused. */
 const ACTION_WEIGHTS: Partial<Record<ActionType, number>> = {
   endGame: 1,
   toggleAutoComplete: 2,

@@ -16,7 +16,12 @@ import { MS_PER_SEC } from '@/lib';
 /** Saturday 9 January 2027, 10:00 UTC. A built game shows its elapsedSec at this instant. */
 export const NOW_MS = Date.UTC(2027, 0, 9, 10);
 
-const SHIRT_NUMBERS: Record<string, number> = {
+export const SEC_PER_WEEK = 7 * 24 * 60 * 60;
+
+/** The pairs of the first rotation of the default game. */
+export const FIRST_PAIRS_TEXT = 'Kai on for Ava. Isla on for Noah. Finn on for Mia.';
+
+const SHIRT_NUMBER_BY_NAME: Record<string, number> = {
   Ava: 4,
   Noah: 7,
   Mia: 9,
@@ -75,13 +80,17 @@ function createConfig(options: GameOptions): GameConfig {
 
 export function createPlayer(name: string, overrides: Partial<GamePlayer> = {}): GamePlayer {
   const id = name.toLowerCase();
-  const number = SHIRT_NUMBERS[name];
+  const number = SHIRT_NUMBER_BY_NAME[name];
   return { id, name, number, nonRotating: false, position: 'bench', ...overrides };
 }
 
 /** By default Ava, Noah, Mia, Leo and Zoe are on the field, and Kai, Isla and Finn on the bench. */
 export function createPlayers(options: GameOptions = {}): GamePlayer[] {
-  const { names = Object.keys(SHIRT_NUMBERS), unavailableCount = 0, hasKeeper = false } = options;
+  const {
+    names = Object.keys(SHIRT_NUMBER_BY_NAME),
+    unavailableCount = 0,
+    hasKeeper = false,
+  } = options;
   const { playerCount = options.names ? names.length - unavailableCount : 8 } = options;
   const fieldCount = createConfig(options).onFieldCount - (hasKeeper ? 1 : 0);
 

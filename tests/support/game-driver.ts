@@ -1,11 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton } from './app-driver';
+import { useGameStore } from '@/game';
+
+import { enterText, launchApp, pressButton } from './app-driver';
+
+export function launchWithGame(game, services) {
+  return launchApp({ storedData: { activeGame: { game } }, services });
+}
 
 /** Launches the app on the game that createGame builds for the current system time. */
 export function launchGame(createGame, options = {}) {
-  const game = createGame({ nowMs: Date.now(), ...options });
-  return launchApp({ storedData: { activeGame: { game } } });
+  return launchWithGame(createGame({ nowMs: Date.now(), ...options }));
+}
+
+export function getActiveGame() {
+  return useGameStore.getState().game;
 }
 
 export function getClock() {
@@ -16,8 +25,12 @@ export function getToast() {
   return screen.getByRole('alert');
 }
 
+function getTileLabelPattern(name) {
+  return new RegExp(`^${name}, .*, played`);
+}
+
 export function getPlayerTile(name) {
-  return screen.getByLabelText(new RegExp(`^${name}, .*, played`));
+  return screen.getByLabelText(getTileLabelPattern(name));
 }
 
 /** Returns the names of the tiles with a position such as "on the field" or "in goal". */
@@ -31,8 +44,15 @@ export async function chooseMenuItem(name) {
   await pressButton(name);
 }
 
+/** Types a time into the open "Set the clock" sheet and submits it. */
+export async function submitClock(minutes, seconds) {
+  await enterText('Clock, minutes', minutes);
+  await enterText('Clock, seconds', seconds);
+  await pressButton('Set clock');
+}
+
 export async function openPlayerSheet(name) {
-  await pressButton(new RegExp(`^${name}, .*, played`));
+  await pressButton(getTileLabelPattern(name));
 }
 
 export async function choosePlayerAction(name, actionLabel) {

@@ -19,9 +19,8 @@ import {
   getMsAfter,
   NOW_MS,
   type PlayedGameOptions,
+  SEC_PER_WEEK,
 } from './game-builders';
-
-const MS_PER_WEEK = 7 * 24 * 60 * 60 * 1000;
 
 /** 10 players, 7 on court, 4×10, breaks only: eight play 30:00 and two play 20:00. */
 export const NETBALL_OPTIONS = {
@@ -35,7 +34,7 @@ type SummaryOptions = PlayedGameOptions & { weeksAgo?: number };
 
 /** Defaults to an even game of 8 players that ended at NOW_MS. weeksAgo also varies the id. */
 export function createSummary({ weeksAgo = 0, ...options }: SummaryOptions = {}): GameSummary {
-  const nowMs = NOW_MS - weeksAgo * MS_PER_WEEK;
+  const nowMs = getMsAfter(-weeksAgo * SEC_PER_WEEK);
   return getGameSummary(createFinishedGame({ id: `week-${weeksAgo}`, nowMs, ...options }));
 }
 

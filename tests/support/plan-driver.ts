@@ -1,10 +1,10 @@
-import { enterText, launchApp, pressButton } from './app-driver';
+import { enterText, pressButton } from './app-driver';
+import { chooseMenuItem, launchWithGame } from './game-driver';
 
 /** Launches the app on game and opens its plan. Returns the services. */
 export async function launchToGamePlan(game) {
-  const services = await launchApp({ storedData: { activeGame: { game } } });
-  await pressButton('Game menu');
-  await pressButton('View plan');
+  const services = await launchWithGame(game);
+  await chooseMenuItem('View plan');
   return services;
 }
 

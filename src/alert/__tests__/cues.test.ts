@@ -18,14 +18,14 @@ import {
   createPausedGame,
   createReadyGame,
   createRunningGame,
+  FIRST_PAIRS_TEXT,
   getMsAfter,
   NOW_MS,
 } from '@tests/support/game-builders';
 
 import { findCue } from '../cues';
 
-const FIRST_PAIRS = 'Kai on for Ava. Isla on for Noah. Finn on for Mia.';
-const FIRST_WARNING = { type: 'warning', title: 'Prepare subs', pairsText: FIRST_PAIRS };
+const FIRST_WARNING = { type: 'warning', title: 'Prepare subs', pairsText: FIRST_PAIRS_TEXT };
 const LONG_LEAD = { planMode: 'custom', periodSec: 60, subsPerRotation: 1, warnLeadSec: 120 };
 
 /** Returns the cues of the next durationSec real seconds, each with its offsetSec from NOW_MS. */
@@ -108,7 +108,7 @@ describe('a running clock', () => {
 describe('warnLeadSec', () => {
   test('0 gives one full cue at the due time', () => {
     expect(collectCues(createRunningGame({ warnLeadSec: 0 }), 400)).toEqual([
-      { offsetSec: 300, type: 'warning', title: 'Subs now', pairsText: FIRST_PAIRS },
+      { offsetSec: 300, type: 'warning', title: 'Subs now', pairsText: FIRST_PAIRS_TEXT },
     ]);
   });
 

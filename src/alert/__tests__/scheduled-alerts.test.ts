@@ -1,4 +1,5 @@
 import { completeRotation, skipRotation, startFastForward } from '@/game-state';
+import { MS_PER_SEC } from '@/lib';
 import {
   createFinishedGame,
   createFullTimeGame,
@@ -22,7 +23,7 @@ function getAlerts(game, nowMs = NOW_MS) {
 /** Returns [seconds after NOW_MS, title] for each alert. */
 function getTimeline(game) {
   return getAlerts(game).map(({ atEpochMs, content }) => [
-    (atEpochMs - NOW_MS) / 1000,
+    (atEpochMs - NOW_MS) / MS_PER_SEC,
     content.title,
   ]);
 }

@@ -16,13 +16,8 @@ import {
   getPlayerTile,
   getToast,
   launchGame,
+  submitClock,
 } from '@tests/support/game-driver';
-
-async function submitClock(minutes, seconds) {
-  await enterText('Clock, minutes', minutes);
-  await enterText('Clock, seconds', seconds);
-  await pressButton('Set clock');
-}
 
 describe('rehearsal', () => {
   beforeEach(async () => {

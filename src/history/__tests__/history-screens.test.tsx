@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listStoredKeys } from '@/storage';
-import { flushEffects, launchApp, pressButton, pressControl } from '@tests/support/app-driver';
+import { flushEffects, pressButton, pressControl } from '@tests/support/app-driver';
 import { createStoredHistory, createSummary } from '@tests/support/history-builders';
 import { failStorage, restoreStorage } from '@tests/support/storage-faults';
-import { createStoredTeams } from '@tests/support/team-builders';
+import { launchToTeam } from '@tests/support/team-driver';
 
 import { saveGame } from '../history-store';
 
@@ -16,13 +16,8 @@ function createUnevenGame(options = {}) {
   return createSummary({ elapsedSec: 240, weeksAgo: 1, ...options });
 }
 
-async function launchToTeam(games) {
-  await launchApp({ storedData: { ...createStoredTeams(), ...createStoredHistory(games) } });
-  await pressButton('Open Harbour Hawks');
-}
-
 async function launchToTab(tabName, games) {
-  await launchToTeam(games);
+  await launchToTeam({}, createStoredHistory(games));
   await pressControl('tab', tabName);
 }
 
@@ -32,14 +27,14 @@ function getGameResults() {
 }
 
 test('no saved game is read until a screen needs it', async () => {
-  await launchToTeam([createSummary()]);
+  await launchToTeam({}, createStoredHistory([createSummary()]));
 
   expect(AsyncStorage.getItem).not.toHaveBeenCalledWith(expect.stringMatching(/^savedGame:/));
 });
 
 describe('History tab', () => {
   test('shows a loading state while the games are read', async () => {
-    await launchToTeam([createSummary()]);
+    await launchToTeam({}, createStoredHistory([createSummary()]));
 
     fireEvent.press(screen.getByRole('tab', { name: 'History' }));
 
@@ -112,10 +107,17 @@ describe('History tab', () => {
     expect(getGameResults()).toEqual(['Even game']);
   });
 
+  test('shows an error after a failed read', async () => {
+    failStorage('getItem', 'savedGame:');
+
+    await launchToTab('History', [createSummary()]);
+
+    expect(screen.getByText('Couldn’t open your games')).toBeVisible();
+  });
+
   test('"Try again" recovers from a failed read', async () => {
     failStorage('getItem', 'savedGame:');
     await launchToTab('History', [createSummary()]);
-    expect(screen.getByText('Couldn’t open your games')).toBeVisible();
     restoreStorage();
 
     await pressButton('Try again');

@@ -14,20 +14,20 @@ jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 const SWITCH_NAMES = ['Sound', 'Say names', 'Vibration', 'Keep screen awake', 'Show the demo team'];
 const NOTIFICATION_ROW = /Lock-screen warnings/;
 
-async function launchSettings(permission = 'granted') {
+async function launchToSettings(permission = 'granted') {
   const services = await launchWithPermission({ permission });
   await pressButton('Settings');
   return services;
 }
 
 test.each(SWITCH_NAMES)('%s is on by default', async (name) => {
-  await launchSettings();
+  await launchToSettings();
 
   expect(screen.getByRole('switch', { name })).toBeChecked();
 });
 
-test.each(SWITCH_NAMES)('%s stays off after a restart', async (name) => {
-  await launchSettings();
+test.each(SWITCH_NAMES)('%s stays off after a relaunch', async (name) => {
+  await launchToSettings();
   await setSwitch(name, false);
 
   await relaunchApp();
@@ -37,7 +37,7 @@ test.each(SWITCH_NAMES)('%s stays off after a restart', async (name) => {
 });
 
 test('Say names is shown as off while sound is off', async () => {
-  await launchSettings();
+  await launchToSettings();
 
   await setSwitch('Sound', false);
 
@@ -46,7 +46,7 @@ test('Say names is shown as off while sound is off', async () => {
 });
 
 test('Dark applies the dark colours', async () => {
-  await launchSettings();
+  await launchToSettings();
 
   await pressControl('radio', 'Dark');
 
@@ -54,14 +54,14 @@ test('Dark applies the dark colours', async () => {
 });
 
 test('the footer shows the version from the app config', async () => {
-  await launchSettings();
+  await launchToSettings();
 
   expect(screen.getByText('Version 2.3.4')).toBeOnTheScreen();
 });
 
 describe('Test the warning', () => {
   test('plays a sample warning', async () => {
-    const { audio, vibration } = await launchSettings();
+    const { audio, vibration } = await launchToSettings();
 
     await pressButton('Test the warning');
 
@@ -72,7 +72,7 @@ describe('Test the warning', () => {
   });
 
   test('omits the names when Say names is off', async () => {
-    const { audio } = await launchSettings();
+    const { audio } = await launchToSettings();
     await setSwitch('Say names', false);
 
     await pressButton('Test the warning');
@@ -81,7 +81,7 @@ describe('Test the warning', () => {
   });
 
   test('does not vibrate when Vibration is off', async () => {
-    const { vibration } = await launchSettings();
+    const { vibration } = await launchToSettings();
     await setSwitch('Vibration', false);
 
     await pressButton('Test the warning');
@@ -90,7 +90,7 @@ describe('Test the warning', () => {
   });
 
   test('says why nothing plays when sound and vibration are off', async () => {
-    await launchSettings();
+    await launchToSettings();
     await setSwitch('Sound', false);
     await setSwitch('Vibration', false);
 
@@ -102,7 +102,7 @@ describe('Test the warning', () => {
 
 describe('Lock-screen warnings', () => {
   test('opens the system settings after a denial', async () => {
-    const { alertScheduler } = await launchSettings('denied');
+    const { alertScheduler } = await launchToSettings('denied');
     const openSystemSettings = jest.spyOn(alertScheduler, 'openSystemSettings');
 
     await pressButton(NOTIFICATION_ROW);
@@ -111,7 +111,7 @@ describe('Lock-screen warnings', () => {
   });
 
   test('shows the system prompt if it has not been answered', async () => {
-    const { alertScheduler } = await launchSettings('requestable');
+    const { alertScheduler } = await launchToSettings('requestable');
 
     await pressButton(NOTIFICATION_ROW);
 
@@ -119,7 +119,7 @@ describe('Lock-screen warnings', () => {
   });
 
   test('follows a change in the system settings', async () => {
-    const { alertScheduler } = await launchSettings('denied');
+    const { alertScheduler } = await launchToSettings('denied');
     expect(screen.getByText('Off')).toBeOnTheScreen();
 
     alertScheduler.setPermission('granted');

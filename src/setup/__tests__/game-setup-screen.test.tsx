@@ -56,7 +56,7 @@ test.each([
   expect(getSavedConfig()).toMatchObject(expectedConfig);
 });
 
-test('an edit survives going back and a restart', async () => {
+test('an edit survives going back and a relaunch', async () => {
   await launchToSetup();
   await pressControl('radio', 'Quarters');
   await pressButton('Back');

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { useGameStore } from '@/game';
 import { findTeam } from '@/team';
 import { pressButton, setSwitch } from '@tests/support/app-driver';
+import { getActiveGame } from '@tests/support/game-driver';
+import { TEAM_WITH_KEEPER } from '@tests/support/setup-builders';
 import { getLineupNames, launchToLineup } from '@tests/support/setup-driver';
-
-const TEAM_WITH_KEEPER = { hasKeeper: true, config: { onFieldCount: 6 } };
 
 function getBuildButton() {
   return screen.getByLabelText('Build plan');
@@ -113,7 +112,7 @@ describe('a team with a keeper', () => {
     await pressButton('Build plan');
     await pressButton('Start game');
 
-    expect(useGameStore.getState().game.plannedKeeperId).toBe('leo');
+    expect(getActiveGame().plannedKeeperId).toBe('leo');
   });
 
   test('remembers that time in goal does not count', async () => {

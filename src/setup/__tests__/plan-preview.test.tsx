@@ -42,7 +42,7 @@ test('breaks only names the split', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a squad without a bench is told so', async () => {
+test('a squad without a bench shows "No bench players"', async () => {
   await launchToSetup({ playerCount: 5 });
 
   expect(screen.getByText('No bench players')).toBeOnTheScreen();

@@ -14,17 +14,13 @@ import {
   createFinishedGame,
   createPausedGame,
   createReadyGame,
+  SEC_PER_WEEK,
 } from '@tests/support/game-builders';
+import { getActiveGame } from '@tests/support/game-driver';
 import { createReturningCoachData } from '@tests/support/setup-builders';
 import { dragPlayer, getLineupNames, launchToLineup } from '@tests/support/setup-driver';
 
 import { useDraftStore } from '../draft-store';
-
-const SEC_PER_WEEK = 7 * 24 * 60 * 60;
-
-function getActiveGame() {
-  return useGameStore.getState().game;
-}
 
 async function pressButtons(...names) {
   for (const name of names) await pressButton(name);
@@ -42,7 +38,7 @@ describe('a manual edit', () => {
     expect(screen.getByLabelText(/^Rotation 1 at 5:15/)).toBeOnTheScreen();
   });
 
-  test('is kept after a restart', async () => {
+  test('is kept after a relaunch', async () => {
     await relaunchApp();
     await pressButtons('Play Harbour Hawks', 'Build plan');
 
@@ -85,7 +81,7 @@ describe('an absence', () => {
     await dragPlayer('finn', 90);
   });
 
-  test('survives a restart', async () => {
+  test('survives a relaunch', async () => {
     await relaunchApp();
     await pressButton('Play Harbour Hawks');
 

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_GAME_CONFIG } from '@/game-state';
-import { launchApp, pressButton, pressControl } from '@tests/support/app-driver';
+import { pressButton, pressControl } from '@tests/support/app-driver';
 import { queryPaywall, subscribeOnPaywall } from '@tests/support/subscription-driver';
-import { createDemoTeam, createStoredTeams, createTeam } from '@tests/support/team-builders';
+import { createDemoTeam, createTeam } from '@tests/support/team-builders';
+import { launchWithTeams } from '@tests/support/team-driver';
 
-async function launchWithTeam(team) {
-  await launchApp({ storedData: createStoredTeams([{ ...team, config: DEFAULT_GAME_CONFIG }]) });
+async function launchWithConfiguredTeam(team) {
+  await launchWithTeams([{ ...team, config: DEFAULT_GAME_CONFIG }]);
 }
 
 describe('the team limit', () => {
   test('does not count the demo team', async () => {
-    await launchWithTeam(createDemoTeam());
+    await launchWithConfiguredTeam(createDemoTeam());
 
     await pressButton('Create your first team');
 
@@ -19,7 +20,7 @@ describe('the team limit', () => {
   });
 
   test('opens the Paywall for a second team', async () => {
-    await launchWithTeam(createTeam({ playerCount: 1 }));
+    await launchWithConfiguredTeam(createTeam({ playerCount: 1 }));
 
     await pressButton('Add team');
 
@@ -29,7 +30,7 @@ describe('the team limit', () => {
 
 describe('the player limit', () => {
   test('allows a sixth player', async () => {
-    await launchWithTeam(createTeam({ playerCount: 5 }));
+    await launchWithConfiguredTeam(createTeam({ playerCount: 5 }));
     await pressButton('Open Harbour Hawks');
 
     await pressButton('Add player');
@@ -38,7 +39,7 @@ describe('the player limit', () => {
   });
 
   test('continues to the seventh player after a purchase', async () => {
-    await launchWithTeam(createTeam({ playerCount: 6 }));
+    await launchWithConfiguredTeam(createTeam({ playerCount: 6 }));
     await pressButton('Open Harbour Hawks');
     await pressButton('Add player');
 
@@ -50,7 +51,7 @@ describe('the player limit', () => {
 
 describe('the game size limit', () => {
   async function buildPlan(playerCount) {
-    await launchWithTeam(createTeam({ playerCount }));
+    await launchWithConfiguredTeam(createTeam({ playerCount }));
     await pressButton('Play Harbour Hawks');
     await pressButton('Build plan');
   }
@@ -88,7 +89,7 @@ describe('the game size limit', () => {
   });
 
   test('does not apply to the demo team', async () => {
-    await launchWithTeam(createDemoTeam({ squadSize: 12 }));
+    await launchWithConfiguredTeam(createDemoTeam({ squadSize: 12 }));
     await pressButton('Try the demo');
     await pressButton('Choose lineup');
 

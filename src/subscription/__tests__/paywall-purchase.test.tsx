@@ -167,7 +167,7 @@ describe.each([
     await deliverResult(PURCHASED);
   });
 
-  test('unlocks Pro and says so', () => {
+  test('unlocks Pro with a confirmation toast', () => {
     expect(getIsPro()).toBe(true);
     expect(screen.getByText('Evenbench Pro is active')).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ import {
   subscribeOnPaywall,
 } from '@tests/support/subscription-driver';
 
-async function openSettings({ mode = 'succeed', entitlement } = {}) {
+async function launchToSettings({ mode = 'succeed', entitlement } = {}) {
   const services = await launchWithBillingMode(mode, {
     storedData: entitlement && { entitlement },
   });
@@ -18,13 +18,13 @@ async function openSettings({ mode = 'succeed', entitlement } = {}) {
 
 describe('the subscription card', () => {
   test('states the free plan’s limit', async () => {
-    await openSettings();
+    await launchToSettings();
 
     expect(screen.getByText('One team of 6 players')).toBeVisible();
   });
 
   test('shows the plan that was bought through Get Pro', async () => {
-    await openSettings();
+    await launchToSettings();
     await pressButton('Get Pro');
 
     await subscribeOnPaywall();
@@ -34,7 +34,7 @@ describe('the subscription card', () => {
   });
 
   test('shows the end of the paid period', async () => {
-    await openSettings({ entitlement: PRO_ENTITLEMENT });
+    await launchToSettings({ entitlement: PRO_ENTITLEMENT });
 
     expect(screen.getByText(/^Paid until .*2027/)).toBeVisible();
   });
@@ -42,7 +42,7 @@ describe('the subscription card', () => {
   test.each([null, '2026-12-01T00:00:00.000Z'])(
     'shows no date for expiresAt %s',
     async (expiresAt) => {
-      await openSettings({ entitlement: { ...PRO_ENTITLEMENT, expiresAt } });
+      await launchToSettings({ entitlement: { ...PRO_ENTITLEMENT, expiresAt } });
 
       expect(screen.queryByText(/^Paid until/)).toBeNull();
     },
@@ -51,7 +51,7 @@ describe('the subscription card', () => {
 
 describe('Manage subscription', () => {
   test('opens the store’s page for the active product', async () => {
-    const { billing } = await openSettings({ entitlement: PRO_ENTITLEMENT });
+    const { billing } = await launchToSettings({ entitlement: PRO_ENTITLEMENT });
     const manageSubscription = jest.spyOn(billing, 'manageSubscription');
 
     await pressButton('Manage subscription');
@@ -60,7 +60,7 @@ describe('Manage subscription', () => {
   });
 
   test('says when the store is unavailable', async () => {
-    await openSettings({ mode: 'unreachable' });
+    await launchToSettings({ mode: 'unreachable' });
 
     await pressButton('Manage subscription');
 
@@ -75,7 +75,7 @@ describe('Restore purchases', () => {
     ['unreachable', 'Can’t reach the store'],
     ['delay', 'Restoring…'],
   ])('in mode %s shows "%s"', async (mode, expectedText) => {
-    await openSettings({ mode });
+    await launchToSettings({ mode });
 
     await pressButton('Restore purchases');
 
@@ -83,7 +83,7 @@ describe('Restore purchases', () => {
   });
 
   test('ignores a tap while it waits', async () => {
-    const { billing } = await openSettings({ mode: 'delay' });
+    const { billing } = await launchToSettings({ mode: 'delay' });
     const restore = jest.spyOn(billing, 'restore');
 
     await pressButton('Restore purchases');
@@ -93,7 +93,7 @@ describe('Restore purchases', () => {
   });
 
   test('can be retried after the 10 s timeout', async () => {
-    const { billing } = await openSettings({ mode: 'delay' });
+    const { billing } = await launchToSettings({ mode: 'delay' });
     await pressButton('Restore purchases');
     await advanceTime(10);
     await setBillingMode(billing, 'succeed');

@@ -10,19 +10,15 @@ import {
 } from '@tests/support/game-builders';
 import { createStoredHistory, createSummary } from '@tests/support/history-builders';
 import { PRO_ENTITLEMENT } from '@tests/support/subscription-builders';
-import {
-  createDemoTeam,
-  createSecondTeam,
-  createStoredTeams,
-  createTeam,
-} from '@tests/support/team-builders';
+import { createDemoTeam, createSecondTeam, createTeam } from '@tests/support/team-builders';
+import { launchWithTeams } from '@tests/support/team-driver';
 
-async function launchWithTeams(teams = [createTeam(), createSecondTeam()], storedData = {}) {
-  await launchApp({ storedData: { ...createStoredTeams(teams), ...storedData } });
+function launchWithTwoTeams(storedData) {
+  return launchWithTeams([createTeam(), createSecondTeam()], storedData);
 }
 
 async function openTeamsDuringGame(game = createPausedGame({ elapsedSec: 60 })) {
-  await launchWithTeams([createTeam(), createSecondTeam()], { activeGame: { game } });
+  await launchWithTwoTeams({ activeGame: { game } });
   await pressButton('Back');
 }
 
@@ -58,7 +54,7 @@ describe('without a team', () => {
 
 describe('a team card', () => {
   test('opens Game setup for a first game', async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
     await pressButton('Play Harbour Hawks');
 
     expect(screen.getByRole('heading', { name: 'Game setup' })).toBeOnTheScreen();
@@ -93,7 +89,7 @@ describe('a team card', () => {
   });
 
   test('says that it is read-only', async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
 
     expect(screen.getByText('Read-only without Pro')).toBeOnTheScreen();
     expect(queryButton('Play Tuesday Social')).toBeNull();
@@ -120,11 +116,11 @@ test('the first frame renders 4 of 50 team cards', async () => {
 
 describe('the demo card', () => {
   beforeEach(async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
     await pressButton('Hide the demo team');
   });
 
-  test('stays hidden after a restart', async () => {
+  test('stays hidden after a relaunch', async () => {
     await relaunchApp();
 
     expect(queryButton('Open Demo team')).toBeNull();
@@ -149,7 +145,7 @@ describe('deleting a team from its editor', () => {
   });
 
   test('works for a read-only team', async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
     await pressButton('Open Tuesday Social');
     await pressButton('Delete Tuesday Social');
     await pressButton('Delete team');
@@ -161,7 +157,7 @@ describe('deleting a team from its editor', () => {
 
 describe('deleting a team', () => {
   test('Cancel keeps the team', async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
     await openDeletion('Harbour Hawks');
     await pressButton('Cancel');
 
@@ -169,7 +165,7 @@ describe('deleting a team', () => {
   });
 
   test('removes a read-only team', async () => {
-    await launchWithTeams();
+    await launchWithTwoTeams();
     await openDeletion('Tuesday Social');
     await pressButton('Delete team');
 

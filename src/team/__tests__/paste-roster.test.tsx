@@ -2,14 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, flushEffects, pressButton, pressControl } from '@tests/support/app-driver';
 import { subscribeOnPaywall } from '@tests/support/subscription-driver';
-
-import { openTeamEditor } from './team-driver';
+import { launchToTeam } from '@tests/support/team-driver';
 
 const FIVE_NAMES = 'Ruby, Theo, Aria, Jack, Lily';
 
 /** The team has Ava and Noah, and room for four more free players. */
 async function previewText(text, teamOptions = {}) {
-  await openTeamEditor({ playerCount: 2, ...teamOptions });
+  await launchToTeam({ playerCount: 2, ...teamOptions });
   await pressButton('Paste a list');
   await enterText('Players', text);
   await pressButton('Check the list');

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { useGameStore } from '@/game';
 import {
   enterText,
   launchApp,
@@ -9,13 +8,13 @@ import {
   setSwitch,
 } from '@tests/support/app-driver';
 import { createPausedGame } from '@tests/support/game-builders';
+import { getActiveGame } from '@tests/support/game-driver';
 import { PRO_ENTITLEMENT } from '@tests/support/subscription-builders';
 import { createStoredTeams } from '@tests/support/team-builders';
-
-import { openTeamEditor } from './team-driver';
+import { launchToTeam } from '@tests/support/team-driver';
 
 async function openNewPlayerSheet(teamOptions = { playerCount: 2 }) {
-  await openTeamEditor(teamOptions);
+  await launchToTeam(teamOptions);
   await pressButton('Add player');
 }
 
@@ -92,7 +91,7 @@ describe('adding players', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Priya');
   });
 
-  test('a shared number is pointed out while it is typed', async () => {
+  test('a duplicate number is flagged while it is typed', async () => {
     await openNewPlayerSheet();
     await enterText('Number', '7');
 
@@ -110,7 +109,7 @@ describe('adding players', () => {
 
 describe('editing a player', () => {
   test('Save applies the form', async () => {
-    await openTeamEditor();
+    await launchToTeam();
     await pressButton('Ava, number 4');
     await enterText('Name', 'Eva');
     await enterText('Number', '0');
@@ -121,7 +120,7 @@ describe('editing a player', () => {
   });
 
   test('a confirmed deletion removes the row', async () => {
-    await openTeamEditor();
+    await launchToTeam();
     await openDeletionOfAva();
     await pressButton('Delete player');
 
@@ -130,7 +129,7 @@ describe('editing a player', () => {
   });
 
   test('a cancelled deletion returns to the form', async () => {
-    await openTeamEditor();
+    await launchToTeam();
     await openDeletionOfAva();
     await pressButton('Cancel');
 
@@ -138,7 +137,7 @@ describe('editing a player', () => {
   });
 
   test('a deletion from a squad over the free limit warns that it needs Pro to reverse', async () => {
-    await openTeamEditor({ playerCount: 7 });
+    await launchToTeam({ playerCount: 7 });
     await openDeletionOfAva();
 
     expect(screen.getByText(/adding them again would need Pro/)).toBeOnTheScreen();
@@ -152,25 +151,25 @@ describe('editing a player', () => {
     await openDeletionOfAva();
     await pressButton('Delete player');
 
-    expect(useGameStore.getState().game).toEqual(game);
+    expect(getActiveGame()).toEqual(game);
   });
 });
 
 describe('the free limit', () => {
   test('is stated before it is reached', async () => {
-    await openTeamEditor({ playerCount: 4 });
+    await launchToTeam({ playerCount: 4 });
 
     expect(screen.getByText('4 of 6 free players')).toBeOnTheScreen();
   });
 
   test('is explained to a squad that is over it', async () => {
-    await openTeamEditor({ playerCount: 8 });
+    await launchToTeam({ playerCount: 8 });
 
     expect(screen.getByText(/All 8 stay in your squad/)).toBeOnTheScreen();
   });
 
   test('is not mentioned with Pro', async () => {
-    await openTeamEditor({ playerCount: 4 }, { entitlement: PRO_ENTITLEMENT });
+    await launchToTeam({ playerCount: 4 }, { entitlement: PRO_ENTITLEMENT });
 
     expect(screen.queryByText(/free/)).toBeNull();
   });

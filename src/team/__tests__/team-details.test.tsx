@@ -9,8 +9,7 @@ import {
   setSwitch,
 } from '@tests/support/app-driver';
 import { createSecondTeam, createStoredTeams, createTeam } from '@tests/support/team-builders';
-
-import { openTeamEditor } from './team-driver';
+import { launchToTeam } from '@tests/support/team-driver';
 
 describe('New team', () => {
   beforeEach(async () => {
@@ -78,7 +77,7 @@ describe('New team', () => {
 
 describe('Team editor', () => {
   test('renames the team', async () => {
-    await openTeamEditor();
+    await launchToTeam();
     await pressButton('Edit team');
     await enterText('Team name', 'Owls');
     await pressButton('Save');
@@ -87,7 +86,7 @@ describe('Team editor', () => {
   });
 
   test('leads to Game setup', async () => {
-    await openTeamEditor();
+    await launchToTeam();
     await pressButton('Set up a game');
 
     expect(screen.getByRole('heading', { name: 'Game setup' })).toBeOnTheScreen();

@@ -28,7 +28,7 @@ function getSquad(teamId) {
 }
 
 describe('on the free tier', () => {
-  test('the demo team leaves room for the first team', () => {
+  test('the demo team does not count toward the team limit', () => {
     addTeam('owls', OWLS);
 
     expect(findTeam('owls')).toMatchObject(OWLS);

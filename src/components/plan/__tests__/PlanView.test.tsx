@@ -50,7 +50,7 @@ describe('before kick-off', () => {
     expect(screen.getByText('No bench players')).toBeVisible();
   });
 
-  test('players with the same name are told apart by their numbers', async () => {
+  test('players with the same name are disambiguated by their numbers', async () => {
     const players = [
       createPlayer('Sam', { id: 'first', number: 3, position: 'field' }),
       createPlayer('Sam', { id: 'second', number: 8 }),
@@ -100,9 +100,14 @@ describe('during the game', () => {
     expect(screen.getByLabelText(/^Rotation 1 at 5:00, overdue:/)).toBeVisible();
   });
 
-  test('early rows are collapsed until they are asked for', async () => {
+  test('early rows are collapsed', async () => {
     await launchToGamePlan(createPausedGame({ elapsedSec: 2200, followsPlan: true }));
+
     expect(screen.queryByLabelText(/^Rotation 1 at/)).toBeNull();
+  });
+
+  test('"Show 4 earlier" expands the collapsed rows', async () => {
+    await launchToGamePlan(createPausedGame({ elapsedSec: 2200, followsPlan: true }));
 
     await pressButton('Show 4 earlier');
 

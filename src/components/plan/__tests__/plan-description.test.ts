@@ -37,7 +37,7 @@ test.each([
   [{ planMode: 'fewestRotations' }, '4 rotations'],
   [{ planMode: 'breaksOnly', breaks: 'none' }, 'No rotations'],
   [{ playerCount: 5 }, 'No bench players'],
-])('words the schedule of %j as "%s"', (options, expectedText) => {
+])('formats the schedule of %j as "%s"', (options, expectedText) => {
   expect(describePlan(createReadyGame(options)).scheduleText).toBe(expectedText);
 });
 

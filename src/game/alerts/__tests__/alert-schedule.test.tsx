@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { FIRST_PAIRS, getOffsetsSec, openSettingsFromGame } from '@tests/support/alert-driver';
+import { getOffsetsSec, openSettingsFromGame } from '@tests/support/alert-driver';
 import {
   advanceTime,
   flushEffects,
@@ -16,6 +16,7 @@ import {
   createPausedGame,
   createReadyGame,
   createRunningGame,
+  FIRST_PAIRS_TEXT,
 } from '@tests/support/game-builders';
 import {
   chooseMenuItem,
@@ -37,7 +38,7 @@ test('a whole half in the background delivers every warning at its second', asyn
   const alerts = alertScheduler.getFiredAlerts();
   expect(getOffsetsSec(alerts)).toEqual([270, 570, 870, 1170, 1200, 1500]);
   expect(alerts).toMatchObject([
-    { sound: true, title: 'Prepare subs · 5:00', body: FIRST_PAIRS },
+    { sound: true, title: 'Prepare subs · 5:00', body: FIRST_PAIRS_TEXT },
     { sound: true, title: 'Prepare subs · 10:00' },
     { sound: true, title: 'Prepare subs · 15:00' },
     { sound: true, title: 'Prepare subs · Half time' },
@@ -161,7 +162,7 @@ describe('the next incoming player is injured after the warning', () => {
 
   test('the warning repeats with the new names', () => {
     expect(services.audio.playedCues.map(({ speech }) => speech)).toEqual([
-      `Prepare subs. ${FIRST_PAIRS}`,
+      `Prepare subs. ${FIRST_PAIRS_TEXT}`,
       expect.stringMatching(/^Prepare subs\. Isla on for/),
     ]);
   });

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { updatePreferences } from '@/preferences';
-import { FIRST_PAIRS, openSettingsFromGame } from '@tests/support/alert-driver';
+import { openSettingsFromGame } from '@tests/support/alert-driver';
 import { advanceTime, pressButton, setAppState, suspendApp } from '@tests/support/app-driver';
-import { createReadyGame, createRunningGame } from '@tests/support/game-builders';
+import { createReadyGame, createRunningGame, FIRST_PAIRS_TEXT } from '@tests/support/game-builders';
 import { getClock, getToast, launchGame } from '@tests/support/game-driver';
 
 function launchBeforeWarning() {
@@ -158,7 +158,7 @@ describe('outputs', () => {
     await advanceTime(1);
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-      [`Prepare subs. ${FIRST_PAIRS}`],
+      [`Prepare subs. ${FIRST_PAIRS_TEXT}`],
     ]);
   });
 });
@@ -171,7 +171,7 @@ describe('on another screen', () => {
     await advanceTime(1);
 
     expect(getCueTypes(services)).toEqual(['warning']);
-    expect(getToast()).toHaveTextContent(FIRST_PAIRS, { exact: false });
+    expect(getToast()).toHaveTextContent(FIRST_PAIRS_TEXT, { exact: false });
   });
 
   test('the toast opens the game', async () => {

@@ -140,7 +140,7 @@ describe('after a denial', () => {
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('a dismissed hint stays hidden after a restart', async () => {
+  test('a dismissed hint stays hidden after a relaunch', async () => {
     await pressButton('Got it');
 
     await relaunchApp({ services });

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { listStoredKeys } from '@/storage';
-import { advanceTime, launchApp, pressButton, relaunchApp } from '@tests/support/app-driver';
+import { advanceTime, pressButton, relaunchApp } from '@tests/support/app-driver';
 import { createFinishedGame } from '@tests/support/game-builders';
+import { launchWithGame } from '@tests/support/game-driver';
 import { createDisruptedGame, finishGame, NETBALL_OPTIONS } from '@tests/support/history-builders';
 import { failStorage, restoreStorage } from '@tests/support/storage-faults';
 
 const SAVED_GAME_KEY = 'savedGame:team-1:game-1';
 
 function launchToSummary(game = createFinishedGame()) {
-  return launchApp({ storedData: { activeGame: { game } } });
+  return launchWithGame(game);
 }
 
 function querySaveButton() {
@@ -79,18 +80,25 @@ describe('saving', () => {
     expect(await listStoredKeys('savedGame:')).toEqual([SAVED_GAME_KEY]);
   });
 
-  test('a failed write says so and keeps the game through a restart', async () => {
-    await launchToSummary();
-    failStorage('setItem', 'savedGame:');
+  describe('a failed write', () => {
+    beforeEach(async () => {
+      await launchToSummary();
+      failStorage('setItem', 'savedGame:');
+      await pressButton('Save to history');
+    });
 
-    await pressButton('Save to history');
-    expect(screen.getByText('This game isn’t saved yet. Please try again.')).toBeVisible();
-    await relaunchApp();
+    test('shows an error', () => {
+      expect(screen.getByText('This game isn’t saved yet. Please try again.')).toBeVisible();
+    });
 
-    expect(querySaveButton()).toBeVisible();
+    test('keeps the game after a relaunch', async () => {
+      await relaunchApp();
+
+      expect(querySaveButton()).toBeVisible();
+    });
   });
 
-  test('saving again after the process died before clearing the game keeps one copy', async () => {
+  test('a repeated save keeps one copy if the process was killed before clearing the game', async () => {
     await launchToSummary();
     failStorage('setItem', 'activeGame');
     await pressButton('Save to history');
