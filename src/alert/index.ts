@@ -1,4 +1,4 @@
-export { formatPairs, formatPlayerName } from './alert-text';
+export { BREAK_END_TITLE, formatPairs, formatPlayerName, WARNING_TITLE } from './alert-text';
 export { type Cue, findCue } from './cues';
 export { assignHintToGame, dismissHint, useAlertHintStore } from './hint-store';
 export { ignoreRejection } from './ignore-rejection';

@@ -4,7 +4,7 @@ import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
 /** Tick-offs that are a few seconds early or late add up to deviations of this size. */
 export const DEVIATION_TOLERANCE_SEC = MAX_EVEN_SPREAD_SEC;
 
-export type Standing = 'behind' | 'level' | 'ahead';
+export type Standing = 'behind' | 'onTarget' | 'ahead';
 
 export type SeasonTotals = {
   /** As in the player's latest game. */
@@ -24,7 +24,7 @@ export type Season = {
 };
 
 export function getStanding(deviationSec: number): Standing {
-  if (Math.abs(deviationSec) <= DEVIATION_TOLERANCE_SEC) return 'level';
+  if (Math.abs(deviationSec) <= DEVIATION_TOLERANCE_SEC) return 'onTarget';
   return deviationSec < 0 ? 'behind' : 'ahead';
 }
 

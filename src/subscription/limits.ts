@@ -14,7 +14,7 @@ type TeamAccess = 'unlimited' | 'limited' | 'readOnly';
 
 function getUserTeamsOldestFirst(teams: readonly LimitedTeam[]): LimitedTeam[] {
   const userTeams = teams.filter((team) => !team.isDemo);
-  return userTeams.sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+  return userTeams.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
 function getTeamAccess({ isPro, teams }: LimitContext, team: LimitedTeam): TeamAccess {

@@ -54,15 +54,18 @@ function getEvenHeadline({ players }: GameSummary): string {
 
 function getUnevenHeadline(summary: GameSummary): string {
   const players = getComparedPlayers(summary);
-  const shortPlayers = players.filter(
+  const playersBelowTarget = players.filter(
     (player) => getDeviationSec(player) < -TARGET_TOLERANCE_SEC || hasMissedGame(player),
   );
-  const overPlayers = players.filter((player) => getDeviationSec(player) > TARGET_TOLERANCE_SEC);
-  const canNameOnlyOverPlayers = !formatNames(shortPlayers) && formatNames(overPlayers);
-  if (shortPlayers.length === 0 || canNameOnlyOverPlayers) {
-    return `${formatSubject(overPlayers)} got extra time`;
+  const playersAboveTarget = players.filter(
+    (player) => getDeviationSec(player) > TARGET_TOLERANCE_SEC,
+  );
+  const canNameOnlyAboveTarget =
+    !formatNames(playersBelowTarget) && formatNames(playersAboveTarget);
+  if (playersBelowTarget.length === 0 || canNameOnlyAboveTarget) {
+    return `${formatSubject(playersAboveTarget)} got extra time`;
   }
-  return `${formatSubject(shortPlayers)} got less time`;
+  return `${formatSubject(playersBelowTarget)} got less time`;
 }
 
 export function getSummaryHeadline(summary: GameSummary): string {

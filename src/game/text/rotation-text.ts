@@ -1,3 +1,4 @@
+import { WARNING_TITLE } from '@/alert';
 import {
   formatGameTime,
   type Game,
@@ -9,7 +10,7 @@ import { formatDuration } from '@/lib';
 
 const TITLE_BY_PHASE: Record<RotationPhase, string> = {
   upcoming: 'Next subs',
-  warning: 'Prepare subs',
+  warning: WARNING_TITLE,
   due: 'Make the subs',
   overdue: 'Subs overdue',
 };

@@ -1,3 +1,4 @@
+import { BREAK_END_TITLE } from '@/alert';
 import {
   type Game,
   getBreakRemainingSec,
@@ -15,7 +16,7 @@ function getClockStateLabel(game: Game, nowMs: number): string | undefined {
 
   const breakRemainingSec = getBreakRemainingSec(game, nowMs);
   if (breakRemainingSec === undefined) return undefined;
-  return breakRemainingSec > 0 ? `${formatDuration(breakRemainingSec)} left` : 'Break over';
+  return breakRemainingSec > 0 ? `${formatDuration(breakRemainingSec)} left` : BREAK_END_TITLE;
 }
 
 /** Returns text such as "1st half", "Q2 · Paused" or "Half time · 4:12 left". */

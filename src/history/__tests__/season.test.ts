@@ -51,7 +51,7 @@ describe('calculateSeason', () => {
 });
 
 describe('getRunningDeviationsSec', () => {
-  test('stays level through a missed game', () => {
+  test('is constant across a missed game', () => {
     const missedGame = createUnevenGame({ names: ['Mia', 'Leo'] });
     const games = [createUnevenGame(), missedGame, createUnevenGame()];
 

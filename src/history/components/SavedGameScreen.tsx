@@ -11,7 +11,7 @@ export function SavedGameScreen({ navigation, route }: ScreenProps<'SavedGame'>)
   const { teamId, gameId } = route.params;
   // A deleted game stays on screen during the transition back to the list.
   const [game] = useState(() => findLoadedGame({ id: gameId, teamId }));
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   if (!game) {
     return (
@@ -33,14 +33,14 @@ export function SavedGameScreen({ navigation, route }: ScreenProps<'SavedGame'>)
           label="Delete from history"
           icon="trash-outline"
           variant="secondary"
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={() => setIsConfirmingDeletion(true)}
         />
       }
       sheet={
-        isConfirmingDelete && (
+        isConfirmingDeletion && (
           <DeleteGameSheet
             game={game}
-            onClose={() => setIsConfirmingDelete(false)}
+            onClose={() => setIsConfirmingDeletion(false)}
             onDeleted={navigation.goBack}
           />
         )

@@ -10,7 +10,7 @@ import { formatMinutes, formatSeasonDeviation } from '../season-text';
 
 const STYLE_BY_STANDING: Record<Standing, { barClass: string; color: ColorToken }> = {
   behind: { barClass: 'bg-accent', color: 'warning' },
-  level: { barClass: 'bg-success', color: 'success' },
+  onTarget: { barClass: 'bg-success', color: 'success' },
   ahead: { barClass: 'bg-brand-fill', color: 'brand' },
 };
 

@@ -5,7 +5,7 @@ import { Icon, ListRow, showToast, type ToastContent } from '@/components/ui';
 import { type Preferences, usePreferences } from '@/preferences';
 import { useServices } from '@/services';
 
-function describeTest({ sound, haptics }: Preferences): ToastContent {
+function getTestToast({ sound, haptics }: Preferences): ToastContent {
   if (sound) {
     return { title: 'Playing the warning', message: 'Too quiet? Turn up the volume as it plays.' };
   }
@@ -18,9 +18,9 @@ function describeTest({ sound, haptics }: Preferences): ToastContent {
 export function TestWarningRow(): ReactElement {
   const services = useServices();
 
-  function testWarning(): void {
+  function playSampleWarning(): void {
     playCue(services, SAMPLE_WARNING);
-    showToast({ ...describeTest(usePreferences.getState()), tone: 'info' });
+    showToast({ ...getTestToast(usePreferences.getState()), tone: 'info' });
   }
 
   return (
@@ -29,7 +29,7 @@ export function TestWarningRow(): ReactElement {
       icon="megaphone-outline"
       trailing={<Icon name="play-circle" size={28} color="brand" />}
       showChevron={false}
-      onPress={testWarning}
+      onPress={playSampleWarning}
     />
   );
 }

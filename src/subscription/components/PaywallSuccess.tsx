@@ -23,8 +23,8 @@ type Props = { onContinue: () => void };
 export function PaywallSuccess({ onContinue }: Props): ReactElement {
   const { planName, paidUntil } = usePlanText();
   const marginVertical = useHeroMargin();
-  const playHapticFeedback = useHapticFeedback();
-  useEffect(() => playHapticFeedback('success'), [playHapticFeedback]);
+  const playFeedback = useHapticFeedback();
+  useEffect(() => playFeedback('success'), [playFeedback]);
   useAnnouncement(formatAnnouncement(STORE_MESSAGES.unlocked));
 
   return (

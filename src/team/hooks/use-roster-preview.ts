@@ -3,14 +3,14 @@ import { useMemo, useState } from 'react';
 import { findDuplicate, formatDuplicate } from '../duplicates';
 import { parseRoster } from '../parse-roster';
 import { isAmbiguousRowError } from '../roster/errors';
-import type { AmbiguousRowMode, RosterError, RosterPlayer } from '../roster/types';
+import type { AmbiguousRowMode, RosterError, ParsedPlayer } from '../roster/types';
 import { getSport } from '../sports';
 import { getActivePlayers, type Player, type Team } from '../team';
 
 export type PreviewRow = {
   /** Identifies the player across edits of the text. */
   key: string;
-  player: RosterPlayer;
+  player: ParsedPlayer;
   note?: string;
   isSelected: boolean;
 };
@@ -26,7 +26,7 @@ export type RosterPreview = {
 };
 
 /** A player who is already in the squad starts unticked, so an updated list adds only new names. */
-function createRows(players: readonly RosterPlayer[], squad: readonly Player[]): PreviewRow[] {
+function createRows(players: readonly ParsedPlayer[], squad: readonly Player[]): PreviewRow[] {
   return players.map((player, index) => {
     const earlierPlayers = players.slice(0, index);
     const sameNameCount = earlierPlayers.filter(({ name }) => name === player.name).length;

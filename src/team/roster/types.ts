@@ -1,10 +1,10 @@
 /** nonRotating is set only with the markKeeper option. */
-export type RosterPlayer = { name: string; number?: number; nonRotating?: boolean };
+export type ParsedPlayer = { name: string; number?: number; nonRotating?: boolean };
 
 /** lineNumber starts at 1 and counts blank lines. */
 export type RosterError = { lineNumber: number; message: string };
 
-export type ParsedRoster = { players: RosterPlayer[]; errors: RosterError[] };
+export type ParsedRoster = { players: ParsedPlayer[]; errors: RosterError[] };
 
 export type RosterLine = {
   lineNumber: number;
@@ -18,7 +18,7 @@ export type RosterLine = {
 };
 
 export type Entry =
-  { type: 'player'; player: RosterPlayer; isKeeper: boolean } | { type: 'error'; message: string };
+  { type: 'player'; player: ParsedPlayer; isKeeper: boolean } | { type: 'error'; message: string };
 
 /** How to read a row such as "Ava, Smith", which may be one player or two. */
 export type AmbiguousRowMode = 'report' | 'join' | 'joinReversed' | 'split' | 'firstCell';

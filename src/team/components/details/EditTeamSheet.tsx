@@ -17,7 +17,7 @@ type Props = { team: Team; renderDeleteSheet: RenderDeleteSheet; onClose: () => 
 
 export function EditTeamSheet({ team, renderDeleteSheet, onClose }: Props): ReactElement {
   const runGuarded = useLimitGuard();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm(teamDetailsSchema, { name: team.name, sport: team.sport });
 
   function submitTeam(): void {
@@ -27,7 +27,7 @@ export function EditTeamSheet({ team, renderDeleteSheet, onClose }: Props): Reac
     runGuarded(() => updateTeamDetails(team.id, details), onClose);
   }
 
-  if (isDeleting) return renderDeleteSheet(() => setIsDeleting(false));
+  if (isConfirmingDeletion) return renderDeleteSheet(() => setIsConfirmingDeletion(false));
   return (
     <FormSheet
       title={team.isDemo ? 'Try your sport' : 'Edit team'}
@@ -36,7 +36,7 @@ export function EditTeamSheet({ team, renderDeleteSheet, onClose }: Props): Reac
       footer={
         <EditFooter
           onSave={submitTeam}
-          onDelete={team.isDemo ? undefined : () => setIsDeleting(true)}
+          onDelete={team.isDemo ? undefined : () => setIsConfirmingDeletion(true)}
         />
       }
     >

@@ -10,11 +10,11 @@ import { getSport } from '../../sports';
 function formatPresets(sportLabel: string): string {
   if (sportLabel === '') return 'Pick a sport for ready-made game formats';
 
-  const teamSizes = new Set(
+  const onFieldCounts = new Set(
     getSport(sportLabel).formats.map((format) => String(format.onFieldCount)),
   );
-  if (teamSizes.size === 0) return 'Any game length, any team size';
-  return `Formats for ${formatList([...teamSizes])} a side, or set your own`;
+  if (onFieldCounts.size === 0) return 'Any game length, any team size';
+  return `Formats for ${formatList([...onFieldCounts])} a side, or set your own`;
 }
 
 export function TeamPreview({ name, sport }: TeamDetails): ReactElement {

@@ -11,7 +11,7 @@ import { RosterTextView } from './RosterTextView';
 import { useExitConfirmation } from '../../hooks/use-exit-confirmation';
 import { useRosterPreview } from '../../hooks/use-roster-preview';
 import { addPlayers } from '../../player-actions';
-import type { RosterPlayer } from '../../roster/types';
+import type { ParsedPlayer } from '../../roster/types';
 import type { Team } from '../../team';
 import { findTeam } from '../../team-store';
 import { DiscardSheet } from '../DiscardSheet';
@@ -33,7 +33,7 @@ function RosterImport({ team }: { team: Team }): ReactElement {
     setStep('preview');
   }
 
-  function submitPlayers(players: readonly RosterPlayer[]): void {
+  function submitPlayers(players: readonly ParsedPlayer[]): void {
     // The screen has lost focus when the first tap of a double tap added the players.
     if (!navigation.isFocused()) return;
 

@@ -12,7 +12,7 @@ type Props = {
   team: Team;
   selectedCount: number;
   /** Adding before the ambiguous rows are resolved would omit them. */
-  awaitsAnswer: boolean;
+  hasUnresolvedRows: boolean;
   onEdit: () => void;
   onAdd: () => void;
 };
@@ -20,7 +20,7 @@ type Props = {
 export function RosterPreviewFooter({
   team,
   selectedCount,
-  awaitsAnswer,
+  hasUnresolvedRows,
   onEdit,
   onAdd,
 }: Props): ReactElement {
@@ -47,7 +47,7 @@ export function RosterPreviewFooter({
           label={
             selectedCount === 0 ? 'Add players' : `Add ${formatCount(selectedCount, 'player')}`
           }
-          disabled={selectedCount === 0 || awaitsAnswer}
+          disabled={selectedCount === 0 || hasUnresolvedRows}
           onPress={onAdd}
           className="flex-1"
         />

@@ -16,7 +16,7 @@ import { RosterErrorList } from './RosterErrorList';
 import { RosterPreviewFooter } from './RosterPreviewFooter';
 import { RosterPreviewRow } from './RosterPreviewRow';
 import type { RosterPreview } from '../../hooks/use-roster-preview';
-import type { RosterPlayer } from '../../roster/types';
+import type { ParsedPlayer } from '../../roster/types';
 import type { Team } from '../../team';
 
 type Props = {
@@ -24,7 +24,7 @@ type Props = {
   preview: RosterPreview;
   sheet: ReactNode;
   onEdit: () => void;
-  onAdd: (players: RosterPlayer[]) => void;
+  onAdd: (players: ParsedPlayer[]) => void;
 };
 
 export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props): ReactElement {
@@ -70,7 +70,7 @@ export function RosterPreviewView({ team, preview, sheet, onEdit, onAdd }: Props
         <RosterPreviewFooter
           team={team}
           selectedCount={selectedPlayers.length}
-          awaitsAnswer={hasAmbiguousRows && preview.ambiguousRowMode === 'report'}
+          hasUnresolvedRows={hasAmbiguousRows && preview.ambiguousRowMode === 'report'}
           onEdit={onEdit}
           onAdd={() => onAdd(selectedPlayers)}
         />

@@ -14,7 +14,7 @@ type Props = { team: Team; player: Player; onClose: () => void };
 
 export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement {
   const runGuarded = useLimitGuard();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm(playerFormSchema, {
     name: player.name,
     number: String(player.number ?? ''),
@@ -28,13 +28,13 @@ export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement 
     runGuarded(() => updatePlayer(team.id, player.id, details), onClose);
   }
 
-  if (isDeleting) {
+  if (isConfirmingDeletion) {
     return (
       <DeletePlayerSheet
         team={team}
         player={player}
         onDeleted={onClose}
-        onClose={() => setIsDeleting(false)}
+        onClose={() => setIsConfirmingDeletion(false)}
       />
     );
   }
@@ -46,7 +46,7 @@ export function EditPlayerSheet({ team, player, onClose }: Props): ReactElement 
       otherPlayers={getActivePlayers(team).filter(({ id }) => id !== player.id)}
       onSubmit={submitPlayer}
       onClose={onClose}
-      footer={<EditFooter onSave={submitPlayer} onDelete={() => setIsDeleting(true)} />}
+      footer={<EditFooter onSave={submitPlayer} onDelete={() => setIsConfirmingDeletion(true)} />}
     />
   );
 }

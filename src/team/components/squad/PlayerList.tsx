@@ -25,7 +25,7 @@ export function PlayerList({
   onAddPress,
 }: Props): ReactElement {
   const players = getActivePlayers(team).sort(
-    (left, right) => Number(right.nonRotating) - Number(left.nonRotating),
+    (a, b) => Number(b.nonRotating) - Number(a.nonRotating),
   );
   const hasAddRow = onAddPress !== undefined && players.length > 0;
   const rowCount = players.length + (hasAddRow ? 1 : 0);
