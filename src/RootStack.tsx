@@ -7,7 +7,12 @@ import { SavedGameScreen } from '@/history';
 import type { RootStackParamList } from '@/navigation';
 import { PrivacyScreen, SettingsScreen, TermsScreen } from '@/settings';
 import { GameSetupScreen, LineupScreen, PlanScreen } from '@/setup';
-import { getActiveGameStackState, navigationRef, ScreenErrorBoundary } from '@/shell';
+import {
+  getActiveGameStackState,
+  KeeperTextProvider,
+  navigationRef,
+  ScreenErrorBoundary,
+} from '@/shell';
 import { PaywallScreen } from '@/subscription';
 import { NewTeamScreen, PasteRosterScreen } from '@/team';
 import { TeamScreen, TeamsScreen } from '@/team-list';
@@ -31,7 +36,11 @@ export function RootStack(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        screenLayout={({ route, children }) => (
+          <ScreenErrorBoundary>
+            <KeeperTextProvider params={route.params}>{children}</KeeperTextProvider>
+          </ScreenErrorBoundary>
+        )}
       >
         <Stack.Screen name="Teams" component={TeamsScreen} />
         <Stack.Screen name="NewTeam" component={NewTeamScreen} />

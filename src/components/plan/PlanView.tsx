@@ -8,6 +8,7 @@ import { ConfirmSheet, Screen, ScreenHeader } from '../ui';
 import { RotationEditor } from './editor/RotationEditor';
 import { formatPlanShareText } from './plan-share-text';
 import { PlanList } from './PlanList';
+import { useKeeperText } from '../keeper-text';
 
 type PlanSheet = { type: 'editor'; rotation: Rotation } | { type: 'reset' };
 
@@ -32,6 +33,7 @@ export function PlanView({
   footer,
   sheet,
 }: Props): ReactElement {
+  const keeperText = useKeeperText();
   const [planSheet, setPlanSheet] = useState<PlanSheet>();
   const displayedGame = useMemo(
     () => ({ ...game, players: disambiguateNames(game.players) }),
@@ -79,7 +81,10 @@ export function PlanView({
   }
 
   const shareButton = (
-    <ShareButton label="Share plan" getText={() => formatPlanShareText(displayedGame, nowMs)} />
+    <ShareButton
+      label="Share plan"
+      getText={() => formatPlanShareText(displayedGame, nowMs, keeperText)}
+    />
   );
 
   return (

@@ -13,6 +13,7 @@ import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
 import { formatPeriods, hasPeriodInTime } from './period-text';
 import { describePlan, type PlanDescription } from './plan-description';
+import { KEEPER_TEXT, type KeeperText } from '../keeper-text';
 import { getRemainingTimeline, type TimelineItem } from './timeline/timeline';
 
 function formatTitle({ teamName, state, config }: Game, description: PlanDescription): string[] {
@@ -26,12 +27,12 @@ function formatHeading(game: Game, description: PlanDescription): string[] {
   return notice ? [...lines, `${notice.title}: ${notice.message}`] : lines;
 }
 
-function formatLineup(game: Game): string[] {
+function formatLineup(game: Game, { positionLabel }: KeeperText): string[] {
   const { field, bench, unavailable } = getLineup(game);
   const fieldLabel = game.state === 'ready' ? 'Starting' : 'On now';
   const playersByLabel = {
     [fieldLabel]: field.filter((player) => !player.nonRotating),
-    'In goal': field.filter((player) => player.nonRotating),
+    [positionLabel]: field.filter((player) => player.nonRotating),
     Bench: bench,
     Out: unavailable.filter((player) => player.outReason),
   };
@@ -78,11 +79,11 @@ function formatProjectedMinutes({ stats, minSec, maxSec }: PlanDescription): str
   return ['Projected minutes', ...playerLines];
 }
 
-export function formatPlanShareText(game: Game, nowMs: number): string {
+export function formatPlanShareText(game: Game, nowMs: number, keeperText = KEEPER_TEXT): string {
   const description = describePlan(game, nowMs);
   return joinParagraphs([
     formatHeading(game, description),
-    formatLineup(game),
+    formatLineup(game, keeperText),
     ...formatTimeline(game),
     formatProjectedMinutes(description),
   ]);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../ui';
 import { StintBar } from './StintBar';
 import type { ChartRow, ChartStint } from './types';
+import { useKeeperText } from '../keeper-text';
 
 type EntryProps = Pick<ChartStint, 'type' | 'isProjected'> & { label: string };
 
@@ -26,6 +27,7 @@ type Props = { rows: readonly ChartRow[] };
 
 /** Renders nothing while all bars have the same colour. */
 export function ChartLegend({ rows }: Props): ReactElement | null {
+  const { positionLabel } = useKeeperText();
   const stints = rows.flatMap((row) => row.stints);
   const hasProjectedStint = stints.some((stint) => stint.isProjected);
   const hasGoalStint = stints.some((stint) => stint.type === 'goal');
@@ -35,7 +37,7 @@ export function ChartLegend({ rows }: Props): ReactElement | null {
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pt-2">
       <LegendEntry type="field" label={hasProjectedStint ? 'Played' : 'On the field'} />
       {hasProjectedStint && <LegendEntry type="field" isProjected label="Still to play" />}
-      {hasGoalStint && <LegendEntry type="goal" label="In goal" />}
+      {hasGoalStint && <LegendEntry type="goal" label={positionLabel} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { formatDuration, getTotalSec } from '@/lib';
 
 import { ListCard, ListRow, Numeral, Pill, SectionHeader, Shirt } from '../ui';
 import { BADGE_BY_OUT_REASON } from './chart-data';
+import { useKeeperText } from '../keeper-text';
 
 type Keeper = {
   id: string;
@@ -19,22 +20,26 @@ function formatTotal(stints: readonly Stint[]): string {
   return formatDuration(getTotalSec(stints));
 }
 
-function formatGoalTime(stints: readonly Stint[]): string | undefined {
+function formatGoalTime(stints: readonly Stint[], positionPhrase: string): string | undefined {
   const goalStints = stints.filter((stint) => stint.inGoal);
-  if (goalStints.length === 0) return 'No time in goal';
+  if (goalStints.length === 0) return `No time ${positionPhrase}`;
   if (goalStints.length === stints.length) return undefined;
-  return `${formatTotal(goalStints)} of it in goal`;
+  return `${formatTotal(goalStints)} of it ${positionPhrase}`;
 }
 
 function KeeperRow({ keeper }: { keeper: Keeper }): ReactElement {
+  const { positionPhrase } = useKeeperText();
   const totalText = formatTotal(keeper.stints);
   const goalText = formatTotal(keeper.stints.filter((stint) => stint.inGoal));
   return (
-    <View accessible aria-label={`${keeper.name}, ${totalText} in total, ${goalText} in goal`}>
+    <View
+      accessible
+      aria-label={`${keeper.name}, ${totalText} in total, ${goalText} ${positionPhrase}`}
+    >
       <ListRow
         leading={<Shirt player={keeper} variant="keeper" />}
         title={keeper.name}
-        subtitle={formatGoalTime(keeper.stints)}
+        subtitle={formatGoalTime(keeper.stints, positionPhrase)}
         trailing={
           <>
             <Numeral size={22}>{totalText}</Numeral>
@@ -50,11 +55,12 @@ type Props = { keepers: readonly Keeper[] };
 
 /** Lists the non-rotating players, in goal or on the bench, who are outside the fairness figures. */
 export function KeeperList({ keepers }: Props): ReactElement | null {
+  const { positionLabel } = useKeeperText();
   if (keepers.length === 0) return null;
   const hasReserve = keepers.some(({ stints }) => stints.length === 0);
   return (
     <>
-      <SectionHeader title={hasReserve ? 'Not rotating' : 'In goal'} />
+      <SectionHeader title={hasReserve ? 'Not rotating' : positionLabel} />
       <ListCard>
         {keepers.map((keeper) => (
           <KeeperRow key={keeper.id} keeper={keeper} />

@@ -10,10 +10,15 @@ import {
   getSummaryTitle,
   isReserve,
 } from './summary-description';
+import { KEEPER_TEXT, type KeeperText } from '../keeper-text';
 
-function getPlayerRemarks(player: PlayerSummary, teamTargetSec: number): string[] {
+function getPlayerRemarks(
+  player: PlayerSummary,
+  teamTargetSec: number,
+  keeperText: KeeperText,
+): string[] {
   if (isReserve(player)) return [];
-  if (player.isKeeper) return ['keeper'];
+  if (player.isKeeper) return [keeperText.summaryRemark];
   if (player.outReason) return [player.outReason];
 
   const remarks: string[] = [];
@@ -23,17 +28,21 @@ function getPlayerRemarks(player: PlayerSummary, teamTargetSec: number): string[
   if (player.targetSec !== teamTargetSec) {
     remarks.push(`target ${formatDuration(player.targetSec)}`);
   }
-  if (goalSec > 0) remarks.push(`${formatDuration(goalSec)} in goal`);
+  if (goalSec > 0) remarks.push(`${formatDuration(goalSec)} ${keeperText.positionPhrase}`);
   return remarks;
 }
 
-function formatPlayerLine(player: PlayerSummary, teamTargetSec: number): string {
+function formatPlayerLine(
+  player: PlayerSummary,
+  teamTargetSec: number,
+  keeperText: KeeperText,
+): string {
   const line = `• ${player.name} ${formatDuration(player.playedSec)}`;
-  const remarks = getPlayerRemarks(player, teamTargetSec);
+  const remarks = getPlayerRemarks(player, teamTargetSec, keeperText);
   return remarks.length > 0 ? `${line} (${remarks.join(', ')})` : line;
 }
 
-export function formatSummaryShareText(summary: GameSummary): string {
+export function formatSummaryShareText(summary: GameSummary, keeperText = KEEPER_TEXT): string {
   return joinParagraphs([
     [
       `${summary.teamName} · ${formatGameDate(summary, 'date')}`,
@@ -42,7 +51,7 @@ export function formatSummaryShareText(summary: GameSummary): string {
     ],
     [
       `Minutes played (target ${formatDuration(summary.targetSec)})`,
-      ...summary.players.map((player) => formatPlayerLine(player, summary.targetSec)),
+      ...summary.players.map((player) => formatPlayerLine(player, summary.targetSec, keeperText)),
     ],
   ]);
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { Notice } from '@/components/ui';
 import {
   getPendingKeeperSwap,
@@ -17,6 +18,7 @@ type Props = { controller: GameController };
 
 /** Notices that sit below the next rotation, so that they never push it off a small screen. */
 export function GameNotices({ controller: { game, sheet, openSheet } }: Props): ReactElement {
+  const { secondHalfTitle } = useKeeperText();
   const plannedSwap = getPendingKeeperSwap(game);
   const plannedKeeper = plannedSwap && getPlayer(game, plannedSwap.incomingId);
 
@@ -37,7 +39,7 @@ export function GameNotices({ controller: { game, sheet, openSheet } }: Props): 
       {isKeeperChoiceDue(game) && sheet?.type !== 'halfTimeKeeper' && (
         <Notice
           icon="hand-left"
-          title="Second-half keeper"
+          title={secondHalfTitle}
           message={plannedKeeper ? `${plannedKeeper.name} goes in goal.` : 'No swap chosen.'}
           action={{ label: 'Choose', onPress: () => openSheet({ type: 'halfTimeKeeper' }) }}
         />

@@ -1,3 +1,4 @@
+import { KEEPER_TEXT } from '@/components/keeper-text';
 import type { ShirtVariant } from '@/components/ui';
 import {
   type Game,
@@ -15,8 +16,11 @@ export function getShirtVariant({ position, nonRotating }: LineupPlayer): ShirtV
   return nonRotating ? 'keeper' : 'field';
 }
 
-export function formatPlayerPosition({ position, nonRotating, outReason }: LineupPlayer): string {
-  if (position === 'field') return nonRotating ? 'In goal' : 'On the field';
+export function formatPlayerPosition(
+  { position, nonRotating, outReason }: LineupPlayer,
+  keeperText = KEEPER_TEXT,
+): string {
+  if (position === 'field') return nonRotating ? keeperText.positionLabel : 'On the field';
   if (position === 'bench') return 'On the bench';
   if (outReason === undefined) return 'Not here';
   return outReason === 'injured' ? 'Injured' : 'Left early';

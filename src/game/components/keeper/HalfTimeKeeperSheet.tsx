@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { Button, Sheet } from '@/components/ui';
 import {
   getKeeperId,
@@ -19,16 +20,15 @@ type Props = { controller: GameController };
 
 export function HalfTimeKeeperSheet({ controller }: Props): ReactElement | null {
   const { game, nowMs, closeSheet } = controller;
+  const { positionPhrase, swapLabel, chooseLabel, formatAssignLabel } = useKeeperText();
   const [selectedId, setSelectedId] = useState(getPendingKeeperSwap(game)?.incomingId);
   const keeperId = getKeeperId(game);
   const keeperStat = getPlayerStats(game, nowMs).find(({ player }) => player.id === keeperId);
   if (!keeperStat) return null;
 
   const { player: keeper, positionSec } = keeperStat;
-  const swapLabel =
-    selectedId === undefined
-      ? 'Choose a new keeper'
-      : `Put ${getPlayer(game, selectedId).name} in goal`;
+  const confirmLabel =
+    selectedId === undefined ? chooseLabel : formatAssignLabel(getPlayer(game, selectedId).name);
 
   function confirmSwap(): void {
     if (selectedId !== undefined) changeKeeper(controller, keeper.id, selectedId);
@@ -36,23 +36,27 @@ export function HalfTimeKeeperSheet({ controller }: Props): ReactElement | null 
 
   function declineSwap(): void {
     closeSheet();
-    applyChangeWithoutUndo(keepKeeper, `${keeper.name} stays in goal`);
+    applyChangeWithoutUndo(keepKeeper, `${keeper.name} stays ${positionPhrase}`);
   }
 
   return (
     <Sheet
-      title="Swap the keeper?"
-      subtitle={`${keeper.name} has been in goal for ${formatDuration(positionSec)}.`}
+      title={`${swapLabel}?`}
+      subtitle={`${keeper.name} has been ${positionPhrase} for ${formatDuration(positionSec)}.`}
       onClose={closeSheet}
       footer={
         <>
           <Button
-            label={swapLabel}
+            label={confirmLabel}
             icon="hand-left"
             disabled={selectedId === undefined}
             onPress={confirmSwap}
           />
-          <Button label={`Keep ${keeper.name} in goal`} variant="secondary" onPress={declineSwap} />
+          <Button
+            label={`Keep ${keeper.name} ${positionPhrase}`}
+            variant="secondary"
+            onPress={declineSwap}
+          />
         </>
       }
     >

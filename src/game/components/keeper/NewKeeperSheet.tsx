@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { Sheet } from '@/components/ui';
 import { getPlayer, type OutReason } from '@/game-state';
 
@@ -12,6 +13,7 @@ type Props = { controller: GameController; keeperId: string; outReason?: OutReas
 
 export function NewKeeperSheet({ controller, keeperId, outReason }: Props): ReactElement {
   const { game, nowMs, closeSheet } = controller;
+  const { chooseQuestion, chooseInstruction } = useKeeperText();
   const { name } = getPlayer(game, keeperId);
   const reasonText = outReason ? formatExitTitle(name, outReason) : `${name} joins the rotation`;
 
@@ -22,8 +24,8 @@ export function NewKeeperSheet({ controller, keeperId, outReason }: Props): Reac
 
   return (
     <Sheet
-      title="Who goes in goal?"
-      subtitle={`${reasonText}. Tap the new keeper.`}
+      title={chooseQuestion}
+      subtitle={`${reasonText}. ${chooseInstruction}`}
       onClose={closeSheet}
     >
       <KeeperPicker game={game} nowMs={nowMs} onSelect={selectKeeper} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { Button } from '@/components/ui';
 import {
   getKeeperCandidates,
@@ -18,6 +19,7 @@ type Props = { controller: GameController; player: LineupPlayer };
 
 function SwapButtons({ controller, player }: Props): ReactElement | null {
   const { game, openSheet, runAfterCatchUp } = controller;
+  const { assignLabel } = useKeeperText();
   const side = player.position === 'field' ? 'off' : 'on';
   const canSubstitute = side === 'on' || getLineup(game).bench.length > 0;
   const keeperId = getKeeperId(game);
@@ -37,7 +39,7 @@ function SwapButtons({ controller, player }: Props): ReactElement | null {
       )}
       {keeperId !== undefined && (
         <Button
-          label="Put in goal"
+          label={assignLabel}
           icon="hand-left"
           variant="secondary"
           onPress={() => changeKeeper(controller, keeperId, player.id)}
@@ -50,6 +52,7 @@ function SwapButtons({ controller, player }: Props): ReactElement | null {
 
 export function PlayerActions({ controller, player }: Props): ReactElement {
   const { game, nowMs, openSheet, runAfterCatchUp } = controller;
+  const { swapLabel } = useKeeperText();
   if (player.position === 'unavailable') {
     const label = formatArrivalTitle(player.name, player.outReason);
     return <Button label={label} icon="person-add" onPress={() => addPlayer(controller, player)} />;
@@ -70,7 +73,7 @@ export function PlayerActions({ controller, player }: Props): ReactElement {
   return (
     <>
       {canChooseKeeper && (
-        <Button label="Swap the keeper" icon="hand-left" onPress={() => chooseKeeper()} />
+        <Button label={swapLabel} icon="hand-left" onPress={() => chooseKeeper()} />
       )}
       {!isKeeper && <SwapButtons controller={controller} player={player} />}
       <View className="flex-row gap-2.5">

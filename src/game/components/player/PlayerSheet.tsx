@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { Notice, Sheet, Shirt } from '@/components/ui';
 import { getPlayer, getPlayerStats, isPlayOver } from '@/game-state';
 
@@ -12,6 +13,7 @@ type Props = { controller: GameController; playerId: string };
 
 export function PlayerSheet({ controller, playerId }: Props): ReactElement | null {
   const { game, nowMs, closeSheet } = controller;
+  const keeperText = useKeeperText();
   const stat = getPlayerStats(game, nowMs).find(({ player }) => player.id === playerId);
   if (!stat) return null;
 
@@ -22,7 +24,7 @@ export function PlayerSheet({ controller, playerId }: Props): ReactElement | nul
   return (
     <Sheet
       title={player.name}
-      subtitle={formatPlayerPosition(player)}
+      subtitle={formatPlayerPosition(player, keeperText)}
       leading={<Shirt player={player} variant={getShirtVariant(player)} size={48} />}
       onClose={closeSheet}
       footer={!isPlayOver(game) && <PlayerActions controller={controller} player={player} />}

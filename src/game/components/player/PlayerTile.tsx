@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useKeeperText } from '@/components/keeper-text';
 import { type Side, STYLE_BY_SIDE } from '@/components/plan';
 import { AppText, Icon, type IconName, Numeral, Shirt } from '@/components/ui';
 import type { GamePlayer, LineupPlayer } from '@/game-state';
@@ -55,10 +56,11 @@ export const PlayerTile = memo(function PlayerTile({
   onPress,
   ...player
 }: Props): ReactElement {
+  const keeperText = useKeeperText();
   const { paddingClass, gapClass, shirtSize, nameVariant, timeSize } = METRICS_BY_SIZE[size];
   const shirtVariant = getShirtVariant(player);
   const marker = getMarker(player.nonRotating, side);
-  const position = formatPlayerPosition(player);
+  const position = formatPlayerPosition(player, keeperText);
   const playedTime = formatDuration(playedSec);
   const playedPercent = Math.min(100, (100 * playedSec) / Math.max(1, targetSec));
   const label = `${player.name}, ${position.toLowerCase()}, played ${playedTime}`;
