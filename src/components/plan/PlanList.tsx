@@ -15,10 +15,17 @@ import {
   type CollapsedItem,
   type TimelineItem,
 } from './timeline/timeline';
-import { usePairLayout, type PairLayout } from './timeline/use-pair-layout';
+import { getMaxPairCount, usePairLayout, type PairLayout } from './timeline/use-pair-layout';
 
 /** About one screen of rows. A longer timeline gets a tab that leads straight to the chart. */
 const ROWS_PER_SCREEN: Record<PairLayout, number> = { columns: 10, lines: 6, table: 3 };
+
+const PAIR_LINES_PER_SCREEN = 20;
+
+function estimateVisibleRowCount(game: Game, layout: PairLayout): number {
+  const linesPerRow = layout === 'columns' ? 1 : Math.max(1, getMaxPairCount(game));
+  return Math.min(ROWS_PER_SCREEN[layout], Math.ceil(PAIR_LINES_PER_SCREEN / linesPerRow));
+}
 
 function getRotationTiming(game: Game, rotation: Rotation, nowMs: number): RotationTiming {
   if (game.state === 'ready') return 'later';
@@ -42,8 +49,12 @@ export const PlanList = memo(function PlanList({
 }: Props): ReactElement {
   const [selectedTab, setSelectedTab] = useState<PlanTab>('rotations');
   const [isExpanded, setIsExpanded] = useState(false);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const layout = usePairLayout(game);
+  const visibleRowCount = estimateVisibleRowCount(game, layout);
   const tab = game.rotations.length > ROWS_PER_SCREEN[layout] ? selectedTab : undefined;
+  // The chart has a view for every stint, so below a long timeline it waits until it is near.
+  const isChartPending = tab === 'rotations' && !hasReachedEnd;
 
   const items = useMemo(() => {
     if (tab === 'minutes' || game.rotations.length === 0) return [];
@@ -96,10 +107,13 @@ export const PlanList = memo(function PlanList({
           onReset={onReset}
         />
       }
-      ListFooterComponent={<PlanChart game={game} nowMs={nowMs} />}
+      ListFooterComponent={isChartPending ? null : <PlanChart game={game} nowMs={nowMs} />}
+      onEndReached={() => setHasReachedEnd(true)}
+      onEndReachedThreshold={0.5}
       contentContainerClassName={`${CONTENT_COLUMN_CLASS} pb-5 pt-1`}
-      initialNumToRender={ROWS_PER_SCREEN[layout]}
-      windowSize={7}
+      initialNumToRender={visibleRowCount}
+      maxToRenderPerBatch={visibleRowCount}
+      windowSize={5}
     />
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatDuration } from '@/lib';
@@ -37,7 +37,11 @@ function RowNote({ row, indent = 0 }: { row: ChartRow; indent?: number }): React
 }
 
 /** The name, the bar and the values on one line. */
-export function InlineChartRow({ row, lengthSec, columnWidths }: Props): ReactElement {
+export const InlineChartRow = memo(function InlineChartRow({
+  row,
+  lengthSec,
+  columnWidths,
+}: Props): ReactElement {
   return (
     <View accessible aria-label={row.accessibilityLabel} className="py-[5px]">
       <View className="min-h-[25px] flex-row items-center">
@@ -52,10 +56,14 @@ export function InlineChartRow({ row, lengthSec, columnWidths }: Props): ReactEl
       <RowNote row={row} indent={columnWidths.name} />
     </View>
   );
-}
+});
 
 /** The name and the values above a bar of full width. */
-export function StackedChartRow({ row, lengthSec, columnWidths }: Props): ReactElement {
+export const StackedChartRow = memo(function StackedChartRow({
+  row,
+  lengthSec,
+  columnWidths,
+}: Props): ReactElement {
   return (
     <View accessible aria-label={row.accessibilityLabel} className="gap-1 pb-2 pt-1">
       <View className="flex-row items-center">
@@ -68,4 +76,4 @@ export function StackedChartRow({ row, lengthSec, columnWidths }: Props): ReactE
       <RowNote row={row} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatDuration } from '@/lib';
@@ -6,6 +6,7 @@ import { formatDuration } from '@/lib';
 import { estimateMaxNameWidth } from '../player-names';
 import { Card } from '../ui';
 import { useContentDimensions } from '../use-content-dimensions';
+import { useDeferredItems } from '../use-deferred-items';
 import { ChartAxis } from './ChartAxis';
 import { ChartLegend } from './ChartLegend';
 import { InlineChartRow, StackedChartRow, type ColumnWidths } from './ChartRows';
@@ -20,6 +21,8 @@ const BADGE_PADDING = 24;
 const HORIZONTAL_INSET = 70;
 /** Below this bar width, every name moves to a line of its own. */
 const MIN_INLINE_BAR_WIDTH = 120;
+/** About one screen of inline rows. */
+const INITIAL_ROW_COUNT = 14;
 
 /** All rows share these widths, so that their bars line up with the axis. */
 function getColumnWidths(rows: readonly ChartRow[], fontScale: number): ColumnWidths {
@@ -43,8 +46,9 @@ type Props = {
 /** One bar per player that shows when they are on the field. */
 export function StintChart({ rows, periodEndTimesSec, periodCount }: Props): ReactElement {
   const { width, fontScale } = useContentDimensions();
+  const mountedRows = useDeferredItems(rows, INITIAL_ROW_COUNT);
   const lengthSec = Math.max(...periodEndTimesSec);
-  const columnWidths = getColumnWidths(rows, fontScale);
+  const columnWidths = useMemo(() => getColumnWidths(rows, fontScale), [rows, fontScale]);
   const valuesWidth = columnWidths.total + columnWidths.badge;
   const inlineBarWidth = width - HORIZONTAL_INSET - columnWidths.name - valuesWidth;
   const isInline = inlineBarWidth >= MIN_INLINE_BAR_WIDTH;
@@ -55,7 +59,7 @@ export function StintChart({ rows, periodEndTimesSec, periodCount }: Props): Rea
       <View style={isInline && { marginLeft: columnWidths.name, marginRight: valuesWidth }}>
         <ChartAxis periodEndTimesSec={periodEndTimesSec} periodCount={periodCount} />
       </View>
-      {rows.map((row) => (
+      {mountedRows.map((row) => (
         <Row key={row.id} row={row} lengthSec={lengthSec} columnWidths={columnWidths} />
       ))}
       <ChartLegend rows={rows} />

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const SCROLL_STEP = 500;
 const OVERSCAN = 1000;
+/** The header, the shortcuts and the footer cover at least this much of the window. */
+const MIN_COVERED_HEIGHT = 240;
 
 type RenderWindow = { minTop: number; maxTop: number };
 
@@ -15,6 +17,8 @@ type RenderWindow = { minTop: number; maxTop: number };
 export function useRenderWindow(scrollY: SharedValue<number>): RenderWindow {
   const { height } = useWindowDimensions();
   const [steppedScrollY, setSteppedScrollY] = useState(0);
+  // The rows that are out of view mount in a background render, after the screen has opened.
+  const isInitialRender = useDeferredValue(false, true);
 
   useAnimatedReaction(
     () => Math.round(scrollY.get() / SCROLL_STEP) * SCROLL_STEP,
@@ -23,5 +27,6 @@ export function useRenderWindow(scrollY: SharedValue<number>): RenderWindow {
     },
   );
 
+  if (isInitialRender) return { minTop: 0, maxTop: height - MIN_COVERED_HEIGHT };
   return { minTop: steppedScrollY - OVERSCAN, maxTop: steppedScrollY + height + OVERSCAN };
 }

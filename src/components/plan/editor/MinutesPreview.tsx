@@ -1,25 +1,33 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getPlayerStats, getTeamTargetSec, type Game, type PlayerGameStat } from '@/game-state';
+import { getPlayerStats, getTeamTargetSec, type Game } from '@/game-state';
 import { formatDeviation, formatDuration } from '@/lib';
 
 import { AppText, Numeral, SectionHeader } from '../../ui';
+import { useDeferredItems } from '../../use-deferred-items';
 
-type TileProps = { stat: PlayerGameStat; previousSec: number };
+/** Enough to fill the sheet, so that the remaining tiles do not change its height. */
+const INITIAL_TILE_COUNT = 18;
 
-function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps): ReactElement {
+type TileProps = { name: string; projectedSec: number; previousSec: number };
+
+const MinutesTile = memo(function MinutesTile({
+  name,
+  projectedSec,
+  previousSec,
+}: TileProps): ReactElement {
   const changeSec = projectedSec - previousSec;
   const changeText = changeSec === 0 ? 'no change' : `was ${formatDuration(previousSec)}`;
   return (
     <View
       accessible
-      aria-label={`${player.name} would play ${formatDuration(projectedSec)}, ${changeText}`}
+      aria-label={`${name} would play ${formatDuration(projectedSec)}, ${changeText}`}
       className="w-[33.3%] p-[3px]"
     >
       <View className="grow justify-between rounded-control bg-muted px-2.5 py-1.5">
         <AppText variant="captionStrong" numberOfLines={2}>
-          {player.name}
+          {name}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between">
           <Numeral size={19}>{formatDuration(projectedSec)}</Numeral>
@@ -32,7 +40,7 @@ function MinutesTile({ stat: { player, projectedSec }, previousSec }: TileProps)
       </View>
     </View>
   );
-}
+});
 
 type Props = { title: string; game: Game; editedGame: Game; nowMs: number };
 
@@ -47,6 +55,7 @@ export const MinutesPreview = memo(function MinutesPreview({
     getPlayerStats(game, nowMs).map((stat) => [stat.player.id, stat.projectedSec]),
   );
   const stats = getPlayerStats(editedGame, nowMs).filter((stat) => stat.isCompared);
+  const mountedStats = useDeferredItems(stats, INITIAL_TILE_COUNT);
 
   return (
     <View className="-mt-3">
@@ -55,10 +64,11 @@ export const MinutesPreview = memo(function MinutesPreview({
         detail={`Target ${formatDuration(getTeamTargetSec(editedGame))}`}
       />
       <View className="-m-[3px] flex-row flex-wrap">
-        {stats.map((stat) => (
+        {mountedStats.map((stat) => (
           <MinutesTile
             key={stat.player.id}
-            stat={stat}
+            name={stat.player.name}
+            projectedSec={stat.projectedSec}
             previousSec={previousSecByPlayerId.get(stat.player.id) ?? 0}
           />
         ))}

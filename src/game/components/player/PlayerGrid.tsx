@@ -4,6 +4,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Side } from '@/components/plan';
 import { SectionHeader } from '@/components/ui';
+import { useDeferredItems } from '@/components/use-deferred-items';
 import {
   getNextRotation,
   getPlayer,
@@ -16,12 +17,15 @@ import { formatDuration } from '@/lib';
 
 import { PlayerTile } from './PlayerTile';
 import { getTileLayout } from './tile-layout';
-import { useLayoutMetrics } from '../../layout-metrics';
+import { type SizeClass, useLayoutMetrics } from '../../layout-metrics';
 import { shortenNames } from '../../text/short-name';
 import type { GameController } from '../../use-game-controller';
 
 /** Reanimated skips it when the system asks for reduced motion. */
 const MOVE_TRANSITION = LinearTransition.duration(320);
+
+/** The most headers and tiles that are in view below the next rotation. */
+const INITIAL_CELL_COUNT: Record<SizeClass, number> = { compact: 8, regular: 12, large: 24 };
 
 const SECTIONS = [
   { position: 'field', title: 'Field' },
@@ -95,6 +99,11 @@ export const PlayerGrid = memo(function PlayerGrid({
     return [header, ...sectionStats.map(renderTile)];
   }
 
+  const cells = useDeferredItems(
+    SECTIONS.flatMap(renderSection),
+    INITIAL_CELL_COUNT[layoutMetrics.sizeClass],
+  );
+
   // One parent for all sections keeps a tile mounted, and so animated, when it changes section.
-  return <View className="-mx-1 flex-row flex-wrap">{SECTIONS.flatMap(renderSection)}</View>;
+  return <View className="-mx-1 flex-row flex-wrap">{cells}</View>;
 });

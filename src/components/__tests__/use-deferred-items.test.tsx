@@ -1,0 +1,17 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { useDeferredItems } from '../use-deferred-items';
+
+function getItemsPerRender(items, initialCount) {
+  const itemsPerRender = [];
+  renderHook(() => itemsPerRender.push(useDeferredItems(items, initialCount)));
+  return itemsPerRender;
+}
+
+test('adds the items beyond initialCount in a second render', () => {
+  expect(getItemsPerRender(['a', 'b'], 1)).toEqual([['a'], ['a', 'b']]);
+});
+
+test('renders once if initialCount covers every item', () => {
+  expect(getItemsPerRender(['a', 'b'], 2)).toEqual([['a', 'b']]);
+});
