@@ -33,14 +33,20 @@ export const useDraftStore = createPersistedStore(
   { drafts: [] },
 );
 
-export function useStoredDraft(teamId: string): StoredDraft | undefined {
-  return useDraftStore(({ drafts }) => drafts.find((draft) => draft.teamId === teamId));
+/** Renders only when the result of select changes. */
+export function useStoredDraft<Value>(
+  teamId: string,
+  select: (draft: StoredDraft | undefined) => Value,
+): Value {
+  return useDraftStore(({ drafts }) => select(drafts.find((draft) => draft.teamId === teamId)));
 }
 
 export function useIsDraftStale(teamId: string): boolean {
-  const draft = useStoredDraft(teamId);
   const [mountedAtMs] = useState(Date.now);
-  return draft !== undefined && mountedAtMs - draft.updatedAtMs > STALE_DRAFT_AGE_MS;
+  return useStoredDraft(
+    teamId,
+    (draft) => draft !== undefined && mountedAtMs - draft.updatedAtMs > STALE_DRAFT_AGE_MS,
+  );
 }
 
 export function updateDraft(

@@ -16,7 +16,7 @@ type DraftPlan = {
 
 /** Returns the draft's game, with its manual edits for as long as they apply. */
 export function useDraftPlan({ team, config, lineup }: GameDraft): DraftPlan {
-  const editedPlan = useStoredDraft(team.id)?.editedPlan;
+  const editedPlan = useStoredDraft(team.id, (draft) => draft?.editedPlan);
   const input = useMemo(() => createGameInput(team, config, lineup), [team, config, lineup]);
   const planKey = getPlanKey(input);
   const editedGame = editedPlan?.planKey === planKey ? editedPlan.game : undefined;

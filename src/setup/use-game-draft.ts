@@ -36,7 +36,7 @@ function resolveLineup(
 export function useGameDraft(teamId: string): GameDraft | undefined {
   const team = useTeam(teamId);
   const season = useSeason(teamId);
-  const savedLineup = useStoredDraft(teamId)?.lineup;
+  const savedLineup = useStoredDraft(teamId, (draft) => draft?.lineup);
   const runGuarded = useLimitGuard();
 
   return useMemo(() => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui';
 
@@ -13,7 +13,7 @@ type Props = {
   players: readonly RosterPlayer[];
 };
 
-export function SeasonTab({ teamId, players }: Props): ReactElement {
+export const SeasonTab = memo(function SeasonTab({ teamId, players }: Props): ReactElement {
   const history = useTeamHistory(teamId);
   if (history.status === 'loaded' && history.games.length > 0) {
     return <SeasonList {...history} teamId={teamId} players={players} />;
@@ -32,4 +32,4 @@ export function SeasonTab({ teamId, players }: Props): ReactElement {
       )}
     </StateContainer>
   );
-}
+});

@@ -1,21 +1,31 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, Card, Icon } from '@/components/ui';
-import { checkPlanGame, FREE_GAME_LIMIT_TEXT } from '@/subscription';
-import { formatTeamSubtitle, getActivePlayers, getSport, useLimitContext, type Team } from '@/team';
+import { FREE_GAME_LIMIT_TEXT, type LimitResult } from '@/subscription';
+import { formatTeamSubtitle, getActivePlayers, getSport, type Team } from '@/team';
 
 import { useGameStatus } from '../use-game-status';
 import { useTeamNavigation } from '../use-team-navigation';
 import { TeamRow } from './TeamRow';
 
-type Props = { team: Team; isEditing: boolean; onDeletePress: () => void };
+type Props = {
+  team: Team;
+  limit: LimitResult;
+  isEditing: boolean;
+  onDeletePress: (team: Team) => void;
+};
 
-export function TeamCard({ team, isEditing, onDeletePress }: Props): ReactElement {
+/** Memoized, because each edit in Game setup saves one team while the list stays mounted below. */
+export const TeamCard = memo(function TeamCard({
+  team,
+  limit,
+  isEditing,
+  onDeletePress,
+}: Props): ReactElement {
   const { openTeam, openNextGame, unlockTeam } = useTeamNavigation();
   const gameStatus = useGameStatus(team.id);
   const playerCount = getActivePlayers(team).length;
-  const limit = checkPlanGame(useLimitContext(), team, playerCount);
   const isReadOnly = limit === 'readOnlyTeam';
 
   function renderButton(): ReactElement | undefined {
@@ -26,7 +36,7 @@ export function TeamCard({ team, isEditing, onDeletePress }: Props): ReactElemen
           accessibilityLabel={`Delete ${team.name}`}
           variant="danger"
           size="small"
-          onPress={onDeletePress}
+          onPress={() => onDeletePress(team)}
         />
       );
     }
@@ -74,4 +84,4 @@ export function TeamCard({ team, isEditing, onDeletePress }: Props): ReactElemen
       )}
     </Card>
   );
-}
+});

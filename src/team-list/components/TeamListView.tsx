@@ -4,7 +4,8 @@ import { FlatList, View } from 'react-native';
 import { Button, CONTENT_COLUMN_CLASS, Screen, SectionHeader } from '@/components/ui';
 import { LiveGameCard, useGameStore } from '@/game';
 import { usePreferences } from '@/preferences';
-import type { Team } from '@/team';
+import { checkPlanGame } from '@/subscription';
+import { getActivePlayers, useLimitContext, type Team } from '@/team';
 
 import { useTeamNavigation } from '../use-team-navigation';
 import { DeleteTeamSheet } from './DeleteTeamSheet';
@@ -20,6 +21,7 @@ type Props = { teams: readonly Team[] };
 
 export function TeamListView({ teams }: Props): ReactElement {
   const { openNewTeam } = useTeamNavigation();
+  const limitContext = useLimitContext();
   const hasActiveGame = useGameStore(({ game }) => game !== null);
   const showDemoTeam = usePreferences((preferences) => preferences.showDemoTeam);
   const [isEditing, setIsEditing] = useState(false);
@@ -65,7 +67,12 @@ export function TeamListView({ teams }: Props): ReactElement {
           />
         }
         renderItem={({ item: team }) => (
-          <TeamCard team={team} isEditing={isEditing} onDeletePress={() => setTeamToDelete(team)} />
+          <TeamCard
+            team={team}
+            limit={checkPlanGame(limitContext, team, getActivePlayers(team).length)}
+            isEditing={isEditing}
+            onDeletePress={setTeamToDelete}
+          />
         )}
         ListFooterComponent={showDemoTeam ? <DemoSection /> : null}
       />

@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, FieldError, Screen, ScreenHeader } from '@/components/ui';
@@ -16,7 +17,9 @@ import { RotationSection } from './RotationSection';
 
 const TITLE = 'Game setup';
 
-function GameSetupForm({ draft }: { draft: GameDraft }): ReactElement {
+type FormProps = { draft: GameDraft };
+
+const GameSetupForm = memo(function GameSetupForm({ draft }: FormProps): ReactElement {
   const navigation = useAppNavigation();
   const runGuarded = useLimitGuard();
   const { hasInvalidField, setFieldValidity } = useFieldValidity();
@@ -52,9 +55,12 @@ function GameSetupForm({ draft }: { draft: GameDraft }): ReactElement {
       <RotationSection form={form} lineup={lineup} />
     </Screen>
   );
-}
+});
 
 export function GameSetupScreen({ route }: ScreenProps<'GameSetup'>): ReactElement {
-  const draft = useGameDraft(route.params.teamId);
+  const currentDraft = useGameDraft(route.params.teamId);
+  // Below Lineup, the form mounts and updates in background renders, which delay no tap.
+  const deferredDraft = useDeferredValue<GameDraft | null>(currentDraft ?? null, null);
+  const draft = useIsFocused() ? currentDraft : deferredDraft;
   return draft ? <GameSetupForm draft={draft} /> : <DraftLoadingScreen title={TITLE} />;
 }
