@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type Game, resolveGame } from '@/game-state';
+import { MS_PER_SEC } from '@/lib';
 
 import { useGameStore } from './game-store';
 import { getTickDelayMs } from './tick-delay';
@@ -40,12 +41,26 @@ export function subscribeToLiveGame(
   };
 }
 
+function isSameTick(previous: LiveGame | undefined, next: LiveGame | undefined): boolean {
+  if (!previous || previous.game !== next?.game) return false;
+  const tickEndMs = previous.nowMs + (getTickDelayMs(previous.game, previous.nowMs) ?? MS_PER_SEC);
+  return next.nowMs >= previous.nowMs && next.nowMs < tickEndMs;
+}
+
 /**
  * Returns the active game, and renders when it changes or its clock reaches the next second.
  * An unfocused screen keeps its last value. Call it once per screen and pass the result down.
  */
 export function useLiveGame(): LiveGame | undefined {
   const [liveGame, setLiveGame] = useState(readLiveGame);
-  useFocusEffect(useCallback(() => subscribeToLiveGame(setLiveGame), []));
+  // Subscribing emits at once, which must not render a screen that has just mounted a second time.
+  const subscribe = useCallback(
+    () =>
+      subscribeToLiveGame((next) =>
+        setLiveGame((previous) => (isSameTick(previous, next) ? previous : next)),
+      ),
+    [],
+  );
+  useFocusEffect(subscribe);
   return liveGame;
 }

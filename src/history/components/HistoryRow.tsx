@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatGameDate, isEvenGame } from '@/components/summary';
 import { AppText, Icon, IconButton, Numeral } from '@/components/ui';
 import type { GameSummary } from '@/game-state';
 import { formatCount, formatDuration } from '@/lib';
+import { useAppNavigation } from '@/navigation';
 
 import { formatMinutes } from '../season-text';
 
-type Props = { game: GameSummary; onPress: () => void; onDeletePress: () => void };
+type Props = { game: GameSummary; onDeletePress: (game: GameSummary) => void };
 
-export function HistoryRow({ game, onPress, onDeletePress }: Props): ReactElement {
+export const HistoryRow = memo(function HistoryRow({ game, onDeletePress }: Props): ReactElement {
+  const navigation = useAppNavigation();
   const timeText = formatGameDate(game, 'time');
   const dateText = `${formatGameDate(game, 'date')}, ${timeText}`;
   const isEven = isEvenGame(game);
@@ -23,7 +25,7 @@ export function HistoryRow({ game, onPress, onDeletePress }: Props): ReactElemen
       <Pressable
         role="button"
         aria-label={`${resultText}, ${playersText}, ${lengthText}, ${dateText}`}
-        onPress={onPress}
+        onPress={() => navigation.navigate('SavedGame', { teamId: game.teamId, gameId: game.id })}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-1 active:opacity-60"
       >
         <View className="min-h-[52px] min-w-[52px] items-center justify-center rounded-tile bg-muted px-1 pt-1">
@@ -57,8 +59,8 @@ export function HistoryRow({ game, onPress, onDeletePress }: Props): ReactElemen
       <IconButton
         icon="trash-outline"
         label={`Delete the game of ${dateText}`}
-        onPress={onDeletePress}
+        onPress={() => onDeletePress(game)}
       />
     </View>
   );
-}
+});

@@ -5,7 +5,6 @@ import { formatGameDate } from '@/components/summary';
 import { CardSegment, CONTENT_COLUMN_CLASS, EmptyState, SectionHeader } from '@/components/ui';
 import type { GameSummary } from '@/game-state';
 import { formatCount } from '@/lib';
-import { useAppNavigation } from '@/navigation';
 
 import { useTeamHistory } from '../history-store';
 import { groupGamesByMonth } from '../month-sections';
@@ -15,7 +14,6 @@ import { StateContainer, UnloadedState, UnreadableGamesNotice } from './HistoryS
 type Props = { teamId: string; onDeletePress: (game: GameSummary) => void };
 
 export function HistoryTab({ teamId, onDeletePress }: Props): ReactElement {
-  const navigation = useAppNavigation();
   const history = useTeamHistory(teamId);
   const sections = useMemo(
     () => (history.status === 'loaded' ? groupGamesByMonth(history.games) : []),
@@ -46,6 +44,7 @@ export function HistoryTab({ teamId, onDeletePress }: Props): ReactElement {
     <SectionList
       sections={sections}
       keyExtractor={(game) => game.id}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <View className={CONTENT_COLUMN_CLASS}>
@@ -63,11 +62,7 @@ export function HistoryTab({ teamId, onDeletePress }: Props): ReactElement {
       renderItem={({ item: game, index, section }) => (
         <View className={CONTENT_COLUMN_CLASS}>
           <CardSegment index={index} count={section.data.length}>
-            <HistoryRow
-              game={game}
-              onPress={() => navigation.navigate('SavedGame', { teamId, gameId: game.id })}
-              onDeletePress={() => onDeletePress(game)}
-            />
+            <HistoryRow game={game} onDeletePress={onDeletePress} />
           </CardSegment>
         </View>
       )}

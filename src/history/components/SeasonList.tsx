@@ -52,6 +52,7 @@ export function SeasonList({ teamId, games, unreadableCount, players }: Props): 
     <FlatList
       ref={listRef}
       data={rows}
+      windowSize={5}
       keyExtractor={({ player }) => player.id}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={

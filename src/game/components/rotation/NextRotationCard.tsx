@@ -16,7 +16,6 @@ import {
   formatRotationPosition,
   formatRotationTitle,
 } from '../../text/rotation-text';
-import { getShortNamePairs } from '../../text/short-name';
 import type { GameController } from '../../use-game-controller';
 
 type PhaseStyle = {
@@ -77,7 +76,7 @@ export function NextRotationCard({ controller, displayed }: Props): ReactElement
               {countdown}
             </Numeral>
           </View>
-          <RotationPairs pairs={getShortNamePairs(game, rotation)} isEditable={!isAutoCompleted} />
+          <RotationPairs game={game} rotation={rotation} isEditable={!isAutoCompleted} />
         </Pressable>
         {phase === 'overdue' && !isCatchUpNeeded(game, nowMs) && (
           <View className="-mt-1 flex-row gap-2 px-3 pb-3">

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SIDES, STYLE_BY_SIDE } from '@/components/plan';
 import { estimateMaxNameWidth } from '@/components/player-names';
 import { AppText, Icon, Numeral } from '@/components/ui';
-import type { RotationPair } from '@/game-state';
+import type { Game, Rotation } from '@/game-state';
 import { clamp } from '@/lib';
 
 import { RotationSide } from './RotationSide';
 import { type SizeClass, useLayoutMetrics } from '../../layout-metrics';
+import { getShortNamePairs } from '../../text/short-name';
 
 const MIN_NAME_SIZE = 15;
 const MAX_NAME_SIZE: Record<SizeClass, number> = { compact: 19, regular: 19, large: 30 };
@@ -19,11 +20,16 @@ const MAX_ROWS_HEIGHT: Record<SizeClass, number> = { compact: 180, regular: 230,
 /** The paddings and half the gap of one side, with a tolerance for the estimated name width. */
 const SIDE_INSET = 42;
 
-type Props = { pairs: readonly RotationPair[]; isEditable: boolean };
+type Props = { game: Game; rotation: Rotation; isEditable: boolean };
 
 /** Who comes off and who goes on, with each pair on one line. */
-export function RotationPairs({ pairs, isEditable }: Props): ReactElement {
+export const RotationPairs = memo(function RotationPairs({
+  game,
+  rotation,
+  isEditable,
+}: Props): ReactElement {
   const { contentWidth, sizeClass, fontScale } = useLayoutMetrics();
+  const pairs = getShortNamePairs(game, rotation);
   const players = pairs.flatMap(({ off, on }) => [off, on]);
   const hasNumbers = players.some(({ number }) => number !== undefined);
 
@@ -70,4 +76,4 @@ export function RotationPairs({ pairs, isEditable }: Props): ReactElement {
       })}
     </View>
   );
-}
+});
