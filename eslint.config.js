@@ -49,14 +49,17 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'coverage', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tests/tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@(tests)?/',
+      'import/resolver': { typescript: { project: 'tests/tsconfig.json' } },
+    },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The SCC pre-pass is slower than the search that it prunes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '{@,@tests}/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

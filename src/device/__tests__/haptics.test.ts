@@ -10,11 +10,11 @@ jest.mock('expo-haptics', () => ({
 }));
 
 test.each([
-  ['selection', 'selectionAsync', []],
-  ['impact', 'impactAsync', ['medium']],
-  ['success', 'notificationAsync', ['success']],
-])('plays %s feedback through %s', (type, functionName, expectedArguments) => {
+  ['selection', Haptics.selectionAsync, []],
+  ['impact', Haptics.impactAsync, ['medium']],
+  ['success', Haptics.notificationAsync, ['success']],
+])('plays %s feedback', (type, nativeFunction, expectedArguments) => {
   createHapticsService().playFeedback(type);
 
-  expect(Haptics[functionName].mock.calls).toEqual([expectedArguments]);
+  expect(nativeFunction.mock.calls).toEqual([expectedArguments]);
 });
