@@ -50,12 +50,12 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
+      'import/ignore': ['node_modules'],
       'import/internal-regex': '^@(tests)?/',
       'import/resolver': { typescript: { project: 'tests/tsconfig.json' } },
     },
     rules: {
-      // The SCC pre-pass is slower than the search that it prunes.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': 'error',
       'import/order': [
         'error',
         {

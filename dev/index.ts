@@ -1,11 +1,12 @@
 import '../global.css';
 
-import { App } from '@/App';
-import { createDeviceServices } from '@/device';
-import type { Services } from '@/services';
 import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { LogBox, Platform } from 'react-native';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/device';
+import type { Services } from '@/services';
 
 import { createBillingFake } from './billing-fake';
 import { installBillingModeSwitch } from './billing-mode-switch';
