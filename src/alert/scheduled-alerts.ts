@@ -5,12 +5,12 @@ import {
   getBreakLabelAt,
   getEpochMs,
   getPendingKeeperSwap,
-  getPeriodCount,
   getPeriodEndLabel,
   getPeriodEndSec,
   getPeriodLabel,
   getPlannedRotations,
   isFastForwarding,
+  isLastPeriod,
   isRehearsal,
 } from '@/game-state';
 import { MS_PER_SEC } from '@/lib';
@@ -53,10 +53,6 @@ function getRotationMessages(game: Game, nowMs: number): AlertMessage[] {
     if (messages.length === MAX_ROTATION_ALERT_COUNT) break;
   }
   return messages;
-}
-
-function isLastPeriod(game: Game): boolean {
-  return game.periodIndex === getPeriodCount(game.config) - 1;
 }
 
 function formatBreakChanges(game: Game, breakTimeSec: number): string {

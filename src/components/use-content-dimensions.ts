@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** The width of the max-w-content class. */
-const MAX_CONTENT_WIDTH = 640;
+export const MAX_CONTENT_WIDTH = 640;
 
 /** width is that of the content column, including the screen margins. */
 export function useContentDimensions(): { width: number; fontScale: number } {

@@ -66,6 +66,8 @@ export {
   getBreakRemainingSec,
   getElapsedSec,
   getEpochMs,
+  getRemainingSec,
+  getWholeElapsedSec,
   isFastForwarding,
   isRehearsal,
 } from './clock/clock';
@@ -78,6 +80,7 @@ export {
   getCurrentPeriodLabel,
   getPeriodEndLabel,
   getPeriodLabel,
+  hasPeriodInTime,
   parseClockReading,
 } from './clock/clock-display';
 export {
@@ -86,6 +89,7 @@ export {
   getPeriodCount,
   getPeriodEndSec,
   getPeriodStartSec,
+  isLastPeriod,
   isPeriodInProgress,
   isPlayOver,
 } from './clock/periods';
@@ -120,4 +124,10 @@ export {
 export { getTeamTargetSec } from './plan/targets';
 
 // Summary
-export { type GameSummary, gameSummarySchema, getGameSummary, type PlayerSummary } from './summary';
+export {
+  type GameSummary,
+  gameSummarySchema,
+  getDeviationSec,
+  getGameSummary,
+  type PlayerSummary,
+} from './summary';

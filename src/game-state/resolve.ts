@@ -22,7 +22,7 @@ function resolveClock(game: Game, nowMs: number): Game {
   const stopMs = getEpochMs(game, stopSec);
   if (game.runningSince === undefined || stopMs === undefined) return game;
 
-  // Without a new origin, the clock would stand still until the system time caught up again.
+  // Unless runningSince is reset, elapsed time stays constant until nowMs exceeds it again.
   if (nowMs < game.runningSince - STALE_TIME_TOLERANCE_MS) return syncClock(game, nowMs);
   if (nowMs < stopMs) return game;
 

@@ -10,7 +10,7 @@ import { getPlanningSec, getPlayerTimes, type PlayerTime } from './lineup/played
 import { getIndividualTargetSec } from './lineup/player-stats';
 import { type Game, gameSecSchema, outReasonSchema } from './schema';
 
-/** A final whistle this close to the scheduled length is an ordinary full time. */
+/** A game that ends within this of config.lengthSec is not marked endedEarly. */
 const FULL_LENGTH_TOLERANCE_SEC = 60;
 
 const playerSummarySchema = z.object({
@@ -54,6 +54,10 @@ export const gameSummarySchema = z.object({
 
 export type GameSummary = z.infer<typeof gameSummarySchema>;
 export type PlayerSummary = z.infer<typeof playerSummarySchema>;
+
+export function getDeviationSec(player: PlayerSummary): number {
+  return player.playedSec - player.targetSec;
+}
 
 function getComparedTargetSec(time: PlayerTime, teamTargetSec: number): number {
   return Math.round(clamp(teamTargetSec - time.creditSec, 0, time.availableSec));

@@ -1,9 +1,9 @@
 import {
   type Game,
   getBreakLabelAt,
-  getElapsedSec,
   getNextRotation,
   getRotationNumber,
+  getWholeElapsedSec,
   type NextRotation,
 } from '@/game-state';
 
@@ -18,7 +18,7 @@ function getAutoCompletedRotation(game: Game, nowMs: number): DisplayedRotation 
   const rotation = game.rotations.filter(({ status }) => status !== 'planned').pop();
   if (!rotation || rotation.doneAtSec !== rotation.dueSec) return undefined;
 
-  const dueInSec = rotation.dueSec - Math.floor(getElapsedSec(game, nowMs));
+  const dueInSec = rotation.dueSec - getWholeElapsedSec(game, nowMs);
   const wasShownInBreak = getBreakLabelAt(game, rotation.dueSec) !== undefined;
   if (wasShownInBreak || dueInSec <= -AUTO_COMPLETED_DISPLAY_SEC) return undefined;
   return {

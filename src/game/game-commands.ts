@@ -44,7 +44,7 @@ export function changeKeeper(
   );
 }
 
-export function removePlayer(controller: GameController, exit: PlayerExit): void {
+export function recordExit(controller: GameController, exit: PlayerExit): void {
   const name = formatPlayerName(controller.game, exit.playerId);
   controller.applyChangeAfterCatchUp(
     (game, nowMs) => markPlayerOut(game, exit, nowMs),
@@ -52,7 +52,7 @@ export function removePlayer(controller: GameController, exit: PlayerExit): void
   );
 }
 
-export function addPlayer(controller: GameController, { id, outReason }: LineupPlayer): void {
+export function recordArrival(controller: GameController, { id, outReason }: LineupPlayer): void {
   controller.applyChangeAfterCatchUp(
     (game, nowMs) => markPlayerAvailable(game, id, nowMs),
     formatArrivalTitle(formatPlayerName(controller.game, id), outReason),

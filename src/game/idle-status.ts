@@ -2,10 +2,9 @@ import type { IconName } from '@/components/ui';
 import {
   type Game,
   getBreakRemainingSec,
-  getElapsedSec,
-  getGameLengthSec,
   getPeriodLabel,
   getPlanOutline,
+  getRemainingSec,
   isPlayOver,
   isRehearsal,
 } from '@/game-state';
@@ -41,7 +40,7 @@ export function getIdleStatus(game: Game, nowMs: number): IdleStatus | undefined
     return { icon: 'flag', title: 'That’s full time', message };
   }
 
-  const remainingSec = getGameLengthSec(game) - Math.floor(getElapsedSec(game, nowMs));
+  const remainingSec = getRemainingSec(game, nowMs);
   const countdown = formatDuration(remainingSec);
   return getPlanOutline(game).benchCount === 0
     ? { icon: 'people', title: 'No bench players', message: 'Everyone stays on until the end.' }

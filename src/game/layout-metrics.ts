@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-/** These two repeat CONTENT_COLUMN_CLASS, for sizes that must be known before layout. */
-const MAX_COLUMN_WIDTH = 640;
+import { MAX_CONTENT_WIDTH } from '@/components/use-content-dimensions';
+
+/** The padding of CONTENT_COLUMN_CLASS, for sizes that must be known before layout. */
 const COLUMN_MARGIN = 20;
 /** Below this height, the clock and the next rotation shrink so that both fit without scrolling. */
 const MIN_REGULAR_HEIGHT = 740;
@@ -14,13 +15,13 @@ export type LayoutMetrics = { contentWidth: number; sizeClass: SizeClass; fontSc
 
 function getSizeClass(width: number, height: number): SizeClass {
   if (height < MIN_REGULAR_HEIGHT) return 'compact';
-  return height >= MIN_LARGE_HEIGHT && width >= MAX_COLUMN_WIDTH ? 'large' : 'regular';
+  return height >= MIN_LARGE_HEIGHT && width >= MAX_CONTENT_WIDTH ? 'large' : 'regular';
 }
 
 export function useLayoutMetrics(): LayoutMetrics {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    contentWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * COLUMN_MARGIN,
+    contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * COLUMN_MARGIN,
     sizeClass: getSizeClass(width, height),
     fontScale,
   };

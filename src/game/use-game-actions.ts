@@ -39,7 +39,7 @@ function formatCompletionTitle(displayed: DisplayedRotation): string {
 /** Returns the actions that the Game footer, its menu and the bench display share. */
 export function useGameActions(controller: GameController): Record<GameActionId, GameAction> {
   const { game, nowMs, openSheet, applyChange } = controller;
-  const playHaptic = useHapticFeedback();
+  const playFeedback = useHapticFeedback();
   const displayed = getDisplayedRotation(game, nowMs);
   const undoDescription = getUndoDescription(game, nowMs);
   const nextPeriodLabel = getPeriodLabel(game.config, game.periodIndex + 1);
@@ -53,7 +53,7 @@ export function useGameActions(controller: GameController): Record<GameActionId,
       // Kick-off and both ends of a rehearsal discard the action that a toast offers to undo.
       if (!hasKickedOff(game)) hideToast();
       updateGame(transition);
-      playHaptic('impact');
+      playFeedback('impact');
     }
     return { label, icon, onPress: updateClock };
   }
@@ -65,7 +65,7 @@ export function useGameActions(controller: GameController): Record<GameActionId,
   function undoAction(): void {
     if (undoDescription === undefined) return;
     undoLineupChange(undoDescription);
-    playHaptic('impact');
+    playFeedback('impact');
   }
 
   return {

@@ -24,7 +24,7 @@ export type GameController = LiveGame & {
 };
 
 export function useGameController({ game, nowMs }: LiveGame): GameController {
-  const playHaptic = useHapticFeedback();
+  const playFeedback = useHapticFeedback();
   const [requestedSheet, setRequestedSheet] = useState<GameSheet>();
   const { promptSheet, dismissPrompt } = useGamePrompt({ game, nowMs });
 
@@ -41,7 +41,7 @@ export function useGameController({ game, nowMs }: LiveGame): GameController {
   function applyChange(transition: GameTransition, title: string): boolean {
     setRequestedSheet(undefined);
     const isApplied = applyLineupChange(transition, title);
-    if (isApplied) playHaptic('success');
+    if (isApplied) playFeedback('success');
     return isApplied;
   }
 

@@ -1,4 +1,4 @@
-import type { GameSummary, PlayerSummary } from '@/game-state';
+import { getDeviationSec, type GameSummary, type PlayerSummary } from '@/game-state';
 import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
 
 /** Tick-offs that are a few seconds early or late add up to deviations of this size. */
@@ -30,7 +30,7 @@ export function getStanding(deviationSec: number): Standing {
 
 /** A player who was injured or left had no chance to reach the target, so nothing carries over. */
 export function getCarriedDeviationSec(player: PlayerSummary): number {
-  return player.outReason ? 0 : player.playedSec - player.targetSec;
+  return player.outReason ? 0 : getDeviationSec(player);
 }
 
 function hasStartedOnBench(player: PlayerSummary): boolean {

@@ -1,6 +1,6 @@
 import { getFieldCount, getMaxSubsPerRotation, MIN_INTERVAL_SEC } from './limits';
 import { getFixedTimesSec, getUsableBreakTimesSec } from './spacing';
-import { getLevelSec, getTargetSecs } from './targets';
+import { getLevelSec, getTargetsSec } from './targets';
 import type { PlanInput } from './types';
 
 /** The input and the values derived from it, computed once for all candidate plans. */
@@ -10,11 +10,11 @@ export type PlanContext = PlanInput & {
   equalPeriodSec: number;
   levelSec: number;
   /** The targets that are still reachable once the first rotation has had its notice. */
-  targetSecs: ReadonlyMap<string, number>;
+  targetsSec: ReadonlyMap<string, number>;
   usableBreakTimesSec: readonly number[];
   /** The usable breaks at which every candidate plan has a slot. */
   pinnedBreakTimesSec: readonly number[];
-  /** Makes the queue reluctant to end a stint that is under SHORT_STINT_SEC. */
+  /** Raises the queue priority of a field player whose stint is under SHORT_STINT_SEC. */
   avoidsShortStints?: boolean;
 };
 
@@ -47,7 +47,7 @@ export function createPlanContext(input: PlanInput): PlanContext {
     maxPairCount,
     equalPeriodSec: (input.lengthSec * getGcd(playerCount, maxPairCount)) / playerCount,
     levelSec: getLevelSec(input),
-    targetSecs: getTargetSecs(advanceToFirstChange(input, usableBreakTimesSec)),
+    targetsSec: getTargetsSec(advanceToFirstChange(input, usableBreakTimesSec)),
     usableBreakTimesSec,
     pinnedBreakTimesSec: usableBreakTimesSec.filter((sec) => sec === input.keeperChange?.atSec),
   };

@@ -6,7 +6,7 @@ export {
   MIN_INTERVAL_SEC,
 } from './limits';
 export { getSpreadSec } from './projection';
-export { getTargetSecs } from './targets';
+export { getTargetsSec } from './targets';
 export type {
   FixedRotation,
   KeeperChange,

@@ -12,11 +12,11 @@ export function projectPlayedSec(
 ): Map<string, number> {
   assertPlanInput(input);
   const positions = getPositions(input);
-  const playedSecs = new Map(input.players.map((player) => [player.id, player.playedSec]));
+  const playedTimesSec = new Map(input.players.map((player) => [player.id, player.playedSec]));
   let timeSec = input.elapsedSec;
 
   function addPlayedSec(id: string, addedSec: number): void {
-    playedSecs.set(id, (playedSecs.get(id) ?? 0) + addedSec);
+    playedTimesSec.set(id, (playedTimesSec.get(id) ?? 0) + addedSec);
   }
 
   function playUntil(endSec: number): void {
@@ -37,7 +37,7 @@ export function projectPlayedSec(
     addPlayedSec(input.keeperChange.incomingId, input.keeperChange.incomingCreditSec);
     addPlayedSec(input.keeperChange.outgoingId, input.keeperChange.outgoingPlayedSec);
   }
-  return playedSecs;
+  return playedTimesSec;
 }
 
 /** Returns the largest value minus the smallest, or 0 if values is empty. */

@@ -25,17 +25,17 @@ export function removeRanks(input: PlanInput): PlanInput {
 /** Ranks matter only where plan leaves some players clearly shorter of their target than others. */
 export function shouldApplyRanks(input: PlanInput, plan: readonly PlannedRotation[]): boolean {
   if (getRanks(input).every(({ rank }) => rank === 0)) return false;
-  const playedSecs = projectPlayedSec(input, plan);
-  const deviationsSec = [...createPlanContext(input).targetSecs].map(
-    ([id, targetSec]) => (playedSecs.get(id) ?? 0) - targetSec,
+  const playedTimesSec = projectPlayedSec(input, plan);
+  const deviationsSec = [...createPlanContext(input).targetsSec].map(
+    ([id, targetSec]) => (playedTimesSec.get(id) ?? 0) - targetSec,
   );
   return Math.round(getSpreadSec(deviationsSec)) > MAX_EVEN_SPREAD_SEC;
 }
 
-/** Is lower the more of the time goes to low ranks. */
+/** Returns the sum of rank × playedSec, which decreases as low ranks get more time. */
 function getRankWeightedSec(input: PlanInput, plan: readonly PlannedRotation[]): number {
-  const playedSecs = projectPlayedSec(input, plan);
-  return sum(getRanks(input).map(({ id, rank }) => rank * Math.round(playedSecs.get(id) ?? 0)));
+  const playedTimesSec = projectPlayedSec(input, plan);
+  return sum(getRanks(input).map(({ id, rank }) => rank * Math.round(playedTimesSec.get(id) ?? 0)));
 }
 
 /** Returns whether rankedPlan favours the low ranks without widening the spread of plan. */

@@ -48,7 +48,7 @@ export function getLevelSec(input: PlanInput): number {
  * Returns the most even final playedSec that unlimited substitutions could reach (water-filling).
  * A player who is above the common level, or unable to reach it, is clamped.
  */
-export function getTargetSecs(input: PlanInput): Map<string, number> {
+export function getTargetsSec(input: PlanInput): Map<string, number> {
   assertPlanInput(input);
   const levelSec = getLevelSec(input);
   return new Map(

@@ -1,27 +1,22 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { useGameStore } from '@/game';
 import {
   enterText,
-  flushEffects,
   launchApp,
+  pressAndroidBackButton,
   pressButton,
   relaunchApp,
 } from '@tests/support/app-driver';
 import { createRunningGame } from '@tests/support/game-builders';
 import { getClock, launchGame } from '@tests/support/game-driver';
 
-async function pressBackButton() {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await flushEffects();
-}
-
 test('closes a sheet and stays on its screen', async () => {
   await launchGame(createRunningGame);
   await pressButton('Game menu');
 
-  await pressBackButton();
+  await pressAndroidBackButton();
 
   expect(getClock()).toBeOnTheScreen();
 });
@@ -31,7 +26,7 @@ test('closes a sheet that is already open at launch', async () => {
   await relaunchApp({ afterSec: 960 });
   expect(screen.getByRole('heading', { name: 'Did these subs happen?' })).toBeOnTheScreen();
 
-  await pressBackButton();
+  await pressAndroidBackButton();
 
   expect(getClock()).toBeOnTheScreen();
 });
@@ -39,9 +34,9 @@ test('closes a sheet that is already open at launch', async () => {
 test('leaves the screen once its sheet is closed', async () => {
   await launchGame(createRunningGame);
   await pressButton('Game menu');
-  await pressBackButton();
+  await pressAndroidBackButton();
 
-  await pressBackButton();
+  await pressAndroidBackButton();
 
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -49,7 +44,7 @@ test('leaves the screen once its sheet is closed', async () => {
 test('keeps the clock running after leaving the game', async () => {
   await launchGame(createRunningGame);
 
-  await pressBackButton();
+  await pressAndroidBackButton();
 
   expect(useGameStore.getState().game.state).toBe('running');
 });
@@ -59,7 +54,7 @@ describe('on a form with typed text', () => {
     await launchApp();
     await pressButton('Create your first team');
     await enterText('Team name', 'Harbour Hawks');
-    await pressBackButton();
+    await pressAndroidBackButton();
   });
 
   test('asks before discarding it', () => {
@@ -67,7 +62,7 @@ describe('on a form with typed text', () => {
   });
 
   test('returns to the text on a second press', async () => {
-    await pressBackButton();
+    await pressAndroidBackButton();
 
     expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Harbour Hawks');
   });
@@ -77,7 +72,7 @@ test('leaves the app from Teams', async () => {
   jest.spyOn(BackHandler, 'exitApp');
   await launchApp();
 
-  await pressBackButton();
+  await pressAndroidBackButton();
 
   expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { resetAllStores } from 'zustand';
 
 import { App } from '@/App';
@@ -57,6 +58,11 @@ export async function pressControl(role, name) {
 
 export async function pressButton(name) {
   await pressControl('button', name);
+}
+
+export async function pressAndroidBackButton() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await flushEffects();
 }
 
 export async function enterText(label, text) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { flushEffects, launchApp, pressButton } from './app-driver';
+import { flushEffects, launchApp, pressAndroidBackButton, pressButton } from './app-driver';
 import { createFakeServices } from './fake-services';
 import { createStoredTeams, createTeam } from './team-builders';
 
@@ -33,8 +33,9 @@ export async function openTeamLimitPaywall(mode = 'succeed', services = createFa
 
 /** Sends the native event of Android's back button or of a completed iOS back swipe. */
 export async function closePaywallWithSystemBack() {
-  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  else fireEvent(queryPaywall(), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  if (Platform.OS === 'android') return pressAndroidBackButton();
+
+  fireEvent(queryPaywall(), 'dismissed', { nativeEvent: { dismissCount: 1 } });
   await flushEffects();
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getLineup, getPlanOutline, type Game } from '@/game-state';
 
+import { getShirtVariant } from '../shirt-variant';
 import { AppText, Card, Shirt } from '../ui';
 
 function getExplanation(game: Game): string {
@@ -20,12 +21,7 @@ export function NoRotationsCard({ game }: Props): ReactElement {
     <Card className="mt-3 items-center gap-1 p-5">
       <View className="flex-row flex-wrap justify-center gap-1.5 pb-2">
         {getLineup(game).field.map((player) => (
-          <Shirt
-            key={player.id}
-            player={player}
-            variant={player.nonRotating ? 'keeper' : 'field'}
-            size={40}
-          />
+          <Shirt key={player.id} player={player} variant={getShirtVariant(player)} size={40} />
         ))}
       </View>
       <AppText role="heading" variant="heading">

@@ -1,5 +1,5 @@
 export { getMaxClockSec, getPeriodOptions } from './clock-entry';
 export { describePlan, type PlanDescription } from './plan-description';
 export { PlanView } from './PlanView';
-export { formatPeriods, hasPeriodInTime } from './period-text';
+export { formatPeriods } from './period-text';
 export { type Side, SideLabel, SIDES, STYLE_BY_SIDE } from './SideLabel';

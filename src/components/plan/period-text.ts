@@ -12,8 +12,3 @@ export function formatPeriods(config: GameConfig): string {
   const periodLengthSec = config.lengthSec / getPeriodCount(config);
   return `${PERIODS_BY_BREAKS[config.breaks]} of ${formatDuration(periodLengthSec)}`;
 }
-
-/** Counting down, the clock restarts in every period, so a time also has to name its period. */
-export function hasPeriodInTime({ countDown, breaks }: GameConfig): boolean {
-  return countDown && breaks !== 'none';
-}

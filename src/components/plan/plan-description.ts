@@ -101,9 +101,9 @@ type ProjectedRange = Pick<PlanDescription, 'stats' | 'minSec' | 'maxSec' | 'ran
 
 function getProjectedRange(game: Game, nowMs: number): ProjectedRange {
   const stats = getPlayerStats(game, nowMs).filter((stat) => stat.isCompared);
-  const projectedSecs = stats.map((stat) => stat.projectedSec);
-  const maxSec = Math.max(0, ...projectedSecs);
-  const minSec = Math.min(maxSec, ...projectedSecs);
+  const projectedTimesSec = stats.map((stat) => stat.projectedSec);
+  const maxSec = Math.max(0, ...projectedTimesSec);
+  const minSec = Math.min(maxSec, ...projectedTimesSec);
   return { stats, minSec, maxSec, rangeLabel: getRangeLabel(game, maxSec - minSec) };
 }
 

@@ -1,17 +1,18 @@
 import {
+  type Game,
   getBreakLabelAt,
   getClockReading,
   getLineup,
   getPeriodLabel,
   getRotationPairs,
-  type Game,
+  hasPeriodInTime,
 } from '@/game-state';
 import { formatDuration } from '@/lib';
 
 import { formatPair } from '../player-names';
 import { joinParagraphs } from '../share';
 import { getBalanceNotice } from './balance-notice';
-import { formatPeriods, hasPeriodInTime } from './period-text';
+import { formatPeriods } from './period-text';
 import { describePlan, type PlanDescription } from './plan-description';
 import { KEEPER_TEXT, type KeeperText } from '../keeper-text';
 import { getRemainingTimeline, type TimelineItem } from './timeline/timeline';

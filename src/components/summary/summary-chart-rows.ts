@@ -1,4 +1,4 @@
-import type { GameSummary, PlayerSummary } from '@/game-state';
+import { getDeviationSec, type GameSummary, type PlayerSummary } from '@/game-state';
 import { formatDuration } from '@/lib';
 
 import {
@@ -7,7 +7,6 @@ import {
   createDeviationBadge,
   type ChartRow,
 } from '../stint-chart';
-import { getDeviationSec } from './summary-description';
 
 function describeDeviation(deviationSec: number): string {
   if (deviationSec === 0) return 'on target';

@@ -1,4 +1,4 @@
-import type { GameSummary, PlayerSummary } from '@/game-state';
+import { getDeviationSec, type GameSummary, type PlayerSummary } from '@/game-state';
 import { formatCount, formatDuration, formatList } from '@/lib';
 import { MAX_EVEN_SPREAD_SEC } from '@/rotation';
 
@@ -7,22 +7,18 @@ import { TARGET_TOLERANCE_SEC } from '../stint-chart';
 /** Several names that are longer than this together are replaced by their count. */
 const MAX_NAME_LIST_LENGTH = 24;
 
-export function getDeviationSec(player: PlayerSummary): number {
-  return player.playedSec - player.targetSec;
-}
-
 function getComparedPlayers(summary: GameSummary): PlayerSummary[] {
   return summary.players.filter((player) => !player.isKeeper && !player.outReason);
 }
 
 /** In a game of a minute or less, the spread alone would count this as even. */
-function hasMissedGame(player: PlayerSummary): boolean {
+function hasNoPlayingTime(player: PlayerSummary): boolean {
   return player.playedSec === 0 && player.targetSec > 0;
 }
 
 export function isEvenGame(summary: GameSummary): boolean {
   return (
-    summary.spreadSec <= MAX_EVEN_SPREAD_SEC && !getComparedPlayers(summary).some(hasMissedGame)
+    summary.spreadSec <= MAX_EVEN_SPREAD_SEC && !getComparedPlayers(summary).some(hasNoPlayingTime)
   );
 }
 
@@ -55,7 +51,7 @@ function getEvenHeadline({ players }: GameSummary): string {
 function getUnevenHeadline(summary: GameSummary): string {
   const players = getComparedPlayers(summary);
   const playersBelowTarget = players.filter(
-    (player) => getDeviationSec(player) < -TARGET_TOLERANCE_SEC || hasMissedGame(player),
+    (player) => getDeviationSec(player) < -TARGET_TOLERANCE_SEC || hasNoPlayingTime(player),
   );
   const playersAboveTarget = players.filter(
     (player) => getDeviationSec(player) > TARGET_TOLERANCE_SEC,

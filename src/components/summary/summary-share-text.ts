@@ -1,10 +1,9 @@
-import type { GameSummary, PlayerSummary } from '@/game-state';
+import { getDeviationSec, type GameSummary, type PlayerSummary } from '@/game-state';
 import { formatDeviation, formatDuration, getTotalSec } from '@/lib';
 
 import { joinParagraphs } from '../share';
 import { formatGameDate } from './game-date';
 import {
-  getDeviationSec,
   getSummaryHeadline,
   getSummaryNotes,
   getSummaryTitle,

@@ -18,7 +18,7 @@ import {
   setAutoComplete,
   startClock,
 } from '..';
-import { getDoneAtSecs, getSkippedDueSecs, getStat, markInjured } from './test-utils';
+import { getDoneTimesSec, getSkippedDueTimesSec, getStat, markInjured } from './test-utils';
 
 describe('overdue rows', () => {
   test('leave the actual lineup accruing time', () => {
@@ -58,7 +58,7 @@ describe('overdue rows', () => {
   test('stay in the plan as skipped when another lineup action comes first', () => {
     const game = markInjured(createRunningGame({ elapsedSec: 420 }), 'leo');
 
-    expect(getSkippedDueSecs(game)).toEqual([300]);
+    expect(getSkippedDueTimesSec(game)).toEqual([300]);
   });
 });
 
@@ -66,7 +66,7 @@ describe('catchUpRotations, when locked from kick-off to 16:00', () => {
   const game = createRunningGame({ elapsedSec: 960 });
 
   test('records all three rows at their due times', () => {
-    expect(getDoneAtSecs(catchUpRotations(game, 3, NOW_MS))).toEqual([300, 600, 900]);
+    expect(getDoneTimesSec(catchUpRotations(game, 3, NOW_MS))).toEqual([300, 600, 900]);
   });
 
   test('leaves the plan unchanged if all happened', () => {
@@ -76,11 +76,11 @@ describe('catchUpRotations, when locked from kick-off to 16:00', () => {
   test('skips the rows after the last one that happened', () => {
     const result = catchUpRotations(game, 1, NOW_MS);
 
-    expect([getDoneAtSecs(result), getSkippedDueSecs(result)]).toEqual([[300], [600, 900]]);
+    expect([getDoneTimesSec(result), getSkippedDueTimesSec(result)]).toEqual([[300], [600, 900]]);
   });
 
   test('skips every row if none happened', () => {
-    expect(getSkippedDueSecs(catchUpRotations(game, 0, NOW_MS))).toEqual([300, 600, 900]);
+    expect(getSkippedDueTimesSec(catchUpRotations(game, 0, NOW_MS))).toEqual([300, 600, 900]);
   });
 
   test('evens the game out again if one did not happen', () => {
@@ -114,26 +114,26 @@ describe('automatic tick-off', () => {
   });
 
   test('completes each row at its due time across a long absence', () => {
-    expect(getDoneAtSecs(resolveGame(game, getMsAfter(3600)))).toEqual([300, 600, 900]);
+    expect(getDoneTimesSec(resolveGame(game, getMsAfter(3600)))).toEqual([300, 600, 900]);
   });
 
   test('completes the half-time row when the second half starts', () => {
-    expect(getDoneAtSecs(startClock(game, getMsAfter(3600)))).toEqual([300, 600, 900, 1200]);
+    expect(getDoneTimesSec(startClock(game, getMsAfter(3600)))).toEqual([300, 600, 900, 1200]);
   });
 
   test('completes the overdue rows when it is turned on', () => {
     const result = setAutoComplete(createRunningGame({ elapsedSec: 700 }), true, NOW_MS);
 
-    expect(getDoneAtSecs(result)).toEqual([300, 600]);
+    expect(getDoneTimesSec(result)).toEqual([300, 600]);
   });
 
   test('keeps the rows that were due before it is turned off', () => {
     const result = setAutoComplete(game, false, getMsAfter(400));
 
-    expect(getDoneAtSecs(resolveGame(result, getMsAfter(700)))).toEqual([300]);
+    expect(getDoneTimesSec(resolveGame(result, getMsAfter(700)))).toEqual([300]);
   });
 
   test('ignores a tap that lands just after it', () => {
-    expect(getDoneAtSecs(completeRotation(game, getMsAfter(300.3)))).toEqual([300]);
+    expect(getDoneTimesSec(completeRotation(game, getMsAfter(300.3)))).toEqual([300]);
   });
 });

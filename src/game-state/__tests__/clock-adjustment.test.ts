@@ -19,7 +19,7 @@ import {
   setClock,
   substitutePlayer,
 } from '..';
-import { getDoneAtSecs, getStat } from './test-utils';
+import { getDoneTimesSec, getStat } from './test-utils';
 
 describe('adjustClock', () => {
   test('moves the time of field players only', () => {
@@ -89,7 +89,7 @@ describe('adjustClock', () => {
     const game = adjustClock(createPausedGame({ ...options, elapsedSec: 605 }), -20, NOW_MS);
 
     test('keeps the sub, at 9:45', () => {
-      expect(getDoneAtSecs(game)).toEqual([585]);
+      expect(getDoneTimesSec(game)).toEqual([585]);
     });
 
     test('leaves the incoming player on the field with 0:00', () => {

@@ -23,7 +23,7 @@ import {
   setClock,
   startClock,
 } from '..';
-import { getPlannedDueSecs, getStat } from './test-utils';
+import { getPlannedDueTimesSec, getStat } from './test-utils';
 
 function reloadGame(game: Game) {
   return gameSchema.parse(JSON.parse(JSON.stringify(game)));
@@ -136,7 +136,7 @@ describe('ending a period early', () => {
   test('is full time with no rotation left in the last period', () => {
     const result = endPeriod(createRunningGame({ elapsedSec: 1600, followsPlan: true }), NOW_MS);
 
-    expect([result.state, getPlannedDueSecs(result)]).toEqual(['fullTime', []]);
+    expect([result.state, getPlannedDueTimesSec(result)]).toEqual(['fullTime', []]);
   });
 });
 

@@ -39,12 +39,12 @@ function areRotatingPlayers(playerIds: string[], players: LineupPlayer[]) {
 
 function integrateFieldCount(game: Game, endSec: number) {
   const startTimesSec = [...new Set([0, ...game.events.map(({ atSec }) => atSec)])];
-  const fieldSecs = startTimesSec.map((startSec, index) => {
+  const fieldTimesSec = startTimesSec.map((startSec, index) => {
     const events = game.events.filter(({ atSec }) => atSec <= startSec);
     const durationSec = (startTimesSec[index + 1] ?? endSec) - startSec;
     return getLineup({ ...game, events }).field.length * durationSec;
   });
-  return sum(fieldSecs);
+  return sum(fieldTimesSec);
 }
 
 /** The checks use node:assert, because expect is too slow for millions of calls. */

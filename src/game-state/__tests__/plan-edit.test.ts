@@ -12,7 +12,7 @@ import {
   setClock,
   undoLastAction,
 } from '..';
-import { applyEdit, getPlannedDueSecs, getRotation, markInjured, tryEdit } from './test-utils';
+import { applyEdit, getPlannedDueTimesSec, getRotation, markInjured, tryEdit } from './test-utils';
 import type { RotationEdit } from '../plan/plan-edit';
 
 describe('editRotation', () => {
@@ -50,11 +50,13 @@ describe('editRotation', () => {
   test('does not repeat a custom row that is moved 2 min earlier', () => {
     const customGame = createReadyGame({ planMode: 'custom', periodSec: 600 });
 
-    expect(getPlannedDueSecs(applyEdit(customGame, 0, { dueSec: 480 }))).toEqual([480, 1200, 1800]);
+    expect(getPlannedDueTimesSec(applyEdit(customGame, 0, { dueSec: 480 }))).toEqual([
+      480, 1200, 1800,
+    ]);
   });
 
   test('adds no row at a break that is 10 s after the edited row', () => {
-    expect(getPlannedDueSecs(applyEdit(readyGame, 2, { dueSec: 1190 }))).not.toContain(1200);
+    expect(getPlannedDueTimesSec(applyEdit(readyGame, 2, { dueSec: 1190 }))).not.toContain(1200);
   });
 
   test('can be undone during the game', () => {
@@ -139,7 +141,7 @@ describe('resetPlan', () => {
   test('discards the edits', () => {
     const game = resetPlan(applyEdit(createReadyGame(), 2, { dueSec: 780 }), NOW_MS);
 
-    expect(getPlannedDueSecs(game)).toEqual([300, 600, 900, 1200, 1500, 1800, 2100]);
+    expect(getPlannedDueTimesSec(game)).toEqual([300, 600, 900, 1200, 1500, 1800, 2100]);
   });
 });
 

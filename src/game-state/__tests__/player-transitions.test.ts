@@ -25,7 +25,7 @@ import {
 import {
   getBenchIds,
   getFieldIds,
-  getPlannedDueSecs,
+  getPlannedDueTimesSec,
   getPlannedPlayerIds,
   getRotation,
   getStat,
@@ -113,7 +113,7 @@ describe('an injury before the warning', () => {
   test('puts the next rotation at least 60 s away', () => {
     const game = markInjured(createRunningGame({ elapsedSec: 260 }), 'ava');
 
-    expect(getPlannedDueSecs(game)[0]).toBeGreaterThanOrEqual(320);
+    expect(getPlannedDueTimesSec(game)[0]).toBeGreaterThanOrEqual(320);
   });
 
   test('keeps the period and clamps the subs in custom mode', () => {

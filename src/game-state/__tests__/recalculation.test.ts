@@ -16,10 +16,10 @@ import {
   skipRotation,
   substitutePlayer,
 } from '..';
-import { getPlannedDueSecs, getPlannedPlayerIds, getRotation, markInjured } from './test-utils';
+import { getPlannedDueTimesSec, getPlannedPlayerIds, getRotation, markInjured } from './test-utils';
 
 function formatPlannedTimes(game: Game) {
-  return getPlannedDueSecs(game).map((dueSec) => formatGameTime(game, dueSec));
+  return getPlannedDueTimesSec(game).map((dueSec) => formatGameTime(game, dueSec));
 }
 
 test('an injury at 9:00 and an arrival at 11:00 leave an even plan', () => {
@@ -36,7 +36,7 @@ describe('custom mode', () => {
   test('keeps a row that is due 45 s after an injury', () => {
     const game = markInjured(createRunningGame({ ...CUSTOM, elapsedSec: 555 }), 'ava');
 
-    expect(getPlannedDueSecs(game)).toEqual([600, 1200, 1800]);
+    expect(getPlannedDueTimesSec(game)).toEqual([600, 1200, 1800]);
   });
 
   test('drops a row that is due 45 s after a late tick-off', () => {
@@ -45,7 +45,7 @@ describe('custom mode', () => {
       NOW_MS,
     );
 
-    expect(getPlannedDueSecs(game)).toEqual([1800]);
+    expect(getPlannedDueTimesSec(game)).toEqual([1800]);
   });
 
   test('keeps an announced row that is due 55 s after an on-time tick-off', () => {
@@ -53,7 +53,7 @@ describe('custom mode', () => {
 
     const game = markInjured(completeRotation(running, NOW_MS), 'zoe', getMsAfter(40));
 
-    expect(getPlannedDueSecs(game)[0]).toBe(120);
+    expect(getPlannedDueTimesSec(game)[0]).toBe(120);
   });
 });
 
@@ -71,7 +71,7 @@ describe('an unplanned sub 10 s before a rotation', () => {
 
     const game = substitutePlayer(running, { offId: 'mia', onId: 'kai' }, NOW_MS);
 
-    expect(getPlannedDueSecs(game)).not.toContain(400);
+    expect(getPlannedDueTimesSec(game)).not.toContain(400);
   });
 });
 
@@ -117,7 +117,7 @@ test('a half that ends 2 min early is evened out', () => {
 test('an injury does not restore a half-time row that was skipped in advance', () => {
   const skipped = skipRotation(createRunningGame({ elapsedSec: 1180, followsPlan: true }), NOW_MS);
 
-  expect(getPlannedDueSecs(markInjured(skipped, 'zoe', getMsAfter(5)))).not.toContain(1200);
+  expect(getPlannedDueTimesSec(markInjured(skipped, 'zoe', getMsAfter(5)))).not.toContain(1200);
 });
 
 describe('breaks only, after the half-time rotation is ticked off', () => {

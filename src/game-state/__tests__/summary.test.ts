@@ -141,7 +141,7 @@ describe('getGameSummary', () => {
     expect(summary.players.filter(({ isKeeper }) => isKeeper)).toEqual([]);
   });
 
-  test('treats a final whistle 60 s before the end as full time', () => {
+  test('treats a game ended 60 s before its scheduled length as full time', () => {
     expect(getGameSummary(createFinishedGame({ elapsedSec: 2340 })).endedEarly).toBe(false);
   });
 

@@ -25,7 +25,7 @@ export function getBenchIds(game: Game) {
   return getLineup(game).bench.map(({ id }) => id);
 }
 
-export function getPlannedDueSecs(game: Game) {
+export function getPlannedDueTimesSec(game: Game) {
   return getPlannedRotations(game).map(({ dueSec }) => dueSec);
 }
 
@@ -33,11 +33,11 @@ export function getPlannedPlayerIds(game: Game) {
   return getPlannedRotations(game).flatMap(({ offIds, onIds }) => [...offIds, ...onIds]);
 }
 
-export function getDoneAtSecs(game: Game) {
+export function getDoneTimesSec(game: Game) {
   return game.rotations.flatMap(({ doneAtSec }) => doneAtSec ?? []);
 }
 
-export function getSkippedDueSecs(game: Game) {
+export function getSkippedDueTimesSec(game: Game) {
   return game.rotations.filter(({ status }) => status === 'skipped').map(({ dueSec }) => dueSec);
 }
 

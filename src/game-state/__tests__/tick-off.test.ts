@@ -20,10 +20,10 @@ import {
 } from '..';
 import {
   getBenchIds,
-  getDoneAtSecs,
-  getPlannedDueSecs,
+  getDoneTimesSec,
+  getPlannedDueTimesSec,
   getRotation,
-  getSkippedDueSecs,
+  getSkippedDueTimesSec,
   getStat,
 } from './test-utils';
 
@@ -106,25 +106,25 @@ describe('completeRotation', () => {
   test('asks for no further rotation within 60 s of a very late one', () => {
     const game = completeRotation(createPausedGame({ elapsedSec: 590 }), NOW_MS);
 
-    expect(getPlannedDueSecs(game)[0]).toBeGreaterThanOrEqual(650);
+    expect(getPlannedDueTimesSec(game)[0]).toBeGreaterThanOrEqual(650);
   });
 
   test('does not repeat a custom row that is ticked off 3 min early', () => {
     const game = createPausedGame({ planMode: 'custom', periodSec: 600, elapsedSec: 420 });
 
-    expect(getPlannedDueSecs(completeRotation(game, NOW_MS))).toEqual([1200, 1800]);
+    expect(getPlannedDueTimesSec(completeRotation(game, NOW_MS))).toEqual([1200, 1800]);
   });
 
   test('applies one rotation for two taps 200 ms apart', () => {
     const game = completeRotation(createRunningGame({ elapsedSec: 300 }), NOW_MS);
 
-    expect(getDoneAtSecs(completeRotation(game, getMsAfter(0.2)))).toEqual([300]);
+    expect(getDoneTimesSec(completeRotation(game, getMsAfter(0.2)))).toEqual([300]);
   });
 
   test('applies two rotations for two taps 2 s apart', () => {
     const game = completeRotation(createRunningGame({ elapsedSec: 300 }), NOW_MS);
 
-    expect(getDoneAtSecs(completeRotation(game, getMsAfter(2)))).toEqual([300, 302]);
+    expect(getDoneTimesSec(completeRotation(game, getMsAfter(2)))).toEqual([300, 302]);
   });
 
   test('does not apply before kick-off', () => {
@@ -138,13 +138,13 @@ describe('"It happened on time"', () => {
   const overdueGame = createPausedGame({ elapsedSec: 480 });
 
   test('records an overdue row at its due time', () => {
-    expect(getDoneAtSecs(completeRotationOnTime(overdueGame, NOW_MS))).toEqual([300]);
+    expect(getDoneTimesSec(completeRotationOnTime(overdueGame, NOW_MS))).toEqual([300]);
   });
 
   test('never records a row in the future', () => {
     const game = completeRotationOnTime(createPausedGame({ elapsedSec: 280 }), NOW_MS);
 
-    expect(getDoneAtSecs(game)).toEqual([280]);
+    expect(getDoneTimesSec(game)).toEqual([280]);
   });
 
   test('moves a late tick-off back to its due time', () => {
@@ -173,7 +173,7 @@ describe('skipRotation', () => {
   const game = skipRotation(createRunningGame({ elapsedSec: 300 }), NOW_MS);
 
   test('keeps the row, marked as skipped', () => {
-    expect(getSkippedDueSecs(game)).toEqual([300]);
+    expect(getSkippedDueTimesSec(game)).toEqual([300]);
   });
 
   test('leaves the lineup unchanged', () => {
@@ -185,16 +185,16 @@ describe('skipRotation', () => {
   });
 
   test('skips one row for two taps 200 ms apart', () => {
-    expect(getSkippedDueSecs(skipRotation(game, getMsAfter(0.2)))).toEqual([300]);
+    expect(getSkippedDueTimesSec(skipRotation(game, getMsAfter(0.2)))).toEqual([300]);
   });
 
   test('plans nothing until after a row that is skipped ahead of its time', () => {
     const result = skipRotation(createRunningGame({ elapsedSec: 60 }), NOW_MS);
 
-    expect(getPlannedDueSecs(result)[0]).toBeGreaterThanOrEqual(360);
+    expect(getPlannedDueTimesSec(result)[0]).toBeGreaterThanOrEqual(360);
   });
 
   test('does not bring back a skipped half-time row', () => {
-    expect(getPlannedDueSecs(skipRotation(createHalfTimeGame(), NOW_MS))).not.toContain(1200);
+    expect(getPlannedDueTimesSec(skipRotation(createHalfTimeGame(), NOW_MS))).not.toContain(1200);
   });
 });

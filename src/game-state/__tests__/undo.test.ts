@@ -22,7 +22,7 @@ import {
   swapKeeper,
   undoLastAction,
 } from '..';
-import { getDoneAtSecs, getSkippedDueSecs, getStat, markInjured } from './test-utils';
+import { getDoneTimesSec, getSkippedDueTimesSec, getStat, markInjured } from './test-utils';
 
 describe.each<[string, (game: Game) => Game]>([
   ['rotation 1', (game) => completeRotation(game, NOW_MS)],
@@ -108,7 +108,7 @@ describe('undoLastAction', () => {
   test('skips an automatic tick-off instead of repeating it', () => {
     const game = undoLastAction(createRunningGame({ autoComplete: true }), getMsAfter(320));
 
-    expect([getDoneAtSecs(game), getSkippedDueSecs(game)]).toEqual([[], [300]]);
+    expect([getDoneTimesSec(game), getSkippedDueTimesSec(game)]).toEqual([[], [300]]);
   });
 
   test('does not apply without an action', () => {

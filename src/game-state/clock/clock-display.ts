@@ -1,6 +1,6 @@
 import { formatDuration } from '@/lib';
 
-import { getElapsedSec } from './clock';
+import { getWholeElapsedSec } from './clock';
 import type { GameConfig } from '../config';
 import {
   getBreakTimesSec,
@@ -60,7 +60,7 @@ export function parseClockReading(game: Game, reading: ClockReading): number | u
 
 /** Returns the text of the large clock. */
 export function formatClock(game: Game, nowMs: number): string {
-  const gameSec = Math.floor(getElapsedSec(game, nowMs));
+  const gameSec = getWholeElapsedSec(game, nowMs);
   return formatDuration(getClockReading(game, gameSec, game.periodIndex).clockSec);
 }
 
@@ -91,11 +91,17 @@ export function getBreakLabelAt(game: Game, gameSec: number): string | undefined
   return periodIndex === -1 ? undefined : getPeriodEndLabel(game.config, periodIndex);
 }
 
+/** Counting down, the clock restarts in every period, so a time also has to name its period. */
+export function hasPeriodInTime({ countDown, breaks }: GameConfig): boolean {
+  return countDown && breaks !== 'none';
+}
+
 /** Returns "25:00" counting up. Counting down, returns the period and time left: "Q3 5:00". */
 export function formatGameTime(game: Game, gameSec: number): string {
   const { config } = game;
   const { periodIndex, clockSec } = getClockReading(game, gameSec);
   const clockText = formatDuration(clockSec);
-  const needsPeriod = config.countDown && config.breaks !== 'none';
-  return needsPeriod ? `${getPeriodLabel(config, periodIndex)} ${clockText}` : clockText;
+  return hasPeriodInTime(config)
+    ? `${getPeriodLabel(config, periodIndex)} ${clockText}`
+    : clockText;
 }

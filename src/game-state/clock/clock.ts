@@ -1,6 +1,6 @@
 import { clamp, MS_PER_SEC } from '@/lib';
 
-import { getPeriodCount, getPeriodEndSec } from './periods';
+import { getGameLengthSec, getPeriodEndSec, isLastPeriod } from './periods';
 import type { Game } from '../schema';
 
 export const FAST_FORWARD_RATE = 10;
@@ -37,6 +37,16 @@ export function getElapsedSec(game: Game, nowMs: number): number {
   const runningMs = Math.max(0, nowMs - game.runningSince);
   const elapsedMs = getSavedElapsedMs(game) + runningMs * game.clockRate;
   return Math.min(elapsedMs / MS_PER_SEC, getStopSec(game));
+}
+
+/** Returns the game time at nowMs in the whole seconds that the clock shows. */
+export function getWholeElapsedSec(game: Game, nowMs: number): number {
+  return Math.floor(getElapsedSec(game, nowMs));
+}
+
+/** Returns the whole seconds of play from nowMs to full time. */
+export function getRemainingSec(game: Game, nowMs: number): number {
+  return getGameLengthSec(game) - getWholeElapsedSec(game, nowMs);
 }
 
 /** Returns when the clock shows gameSec, or undefined if it is stopped or stops before that. */
@@ -84,7 +94,6 @@ export function stopClock(game: Game, state: Exclude<Game['state'], 'running'>):
 
 /** Enters the break or full time. elapsedSec must be at the end of the period. */
 export function closePeriod(game: Game, endMs: number): Game {
-  const isLastPeriod = game.periodIndex === getPeriodCount(game.config) - 1;
-  if (isLastPeriod) return stopClock(game, 'fullTime');
+  if (isLastPeriod(game)) return stopClock(game, 'fullTime');
   return { ...stopClock(game, 'break'), breakStartMs: endMs };
 }

@@ -4,10 +4,14 @@ import type { Game } from '../schema';
 type PeriodConfig = Pick<GameConfig, 'breaks' | 'lengthSec'>;
 export type Periods = Pick<Game, 'periodEndTimesSec'>;
 
-const PERIOD_COUNTS: Record<GameConfig['breaks'], number> = { none: 1, half: 2, quarters: 4 };
+const PERIOD_COUNT_BY_BREAKS: Record<GameConfig['breaks'], number> = {
+  none: 1,
+  half: 2,
+  quarters: 4,
+};
 
 export function getPeriodCount({ breaks }: Pick<GameConfig, 'breaks'>): number {
-  return PERIOD_COUNTS[breaks];
+  return PERIOD_COUNT_BY_BREAKS[breaks];
 }
 
 /** Returns the start of the period in a game where no period ends early. */
@@ -51,6 +55,10 @@ export function getBreakTimesSec(periods: Periods): number[] {
 /** Returns the index of the period that ends at half time, or undefined without breaks. */
 export function getHalfTimeIndex(config: Pick<GameConfig, 'breaks'>): number | undefined {
   return config.breaks === 'none' ? undefined : getPeriodCount(config) / 2 - 1;
+}
+
+export function isLastPeriod(game: Game): boolean {
+  return game.periodIndex === getPeriodCount(game.config) - 1;
 }
 
 export function isHalfTime(game: Game): boolean {

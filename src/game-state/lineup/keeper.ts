@@ -13,8 +13,8 @@ import {
   recordPlannedKeeperSwap,
 } from './planned-keeper';
 import { getPlayerTimes } from './played-time';
-import { getCurrentSec, syncClock } from '../clock/clock';
-import { getGameLengthSec, isHalfTime } from '../clock/periods';
+import { getCurrentSec, getRemainingSec, getWholeElapsedSec } from '../clock/clock';
+import { isHalfTime } from '../clock/periods';
 import { recalculatePlan } from '../plan/recalculation';
 import { runTransition } from '../resolve';
 import { isRotationOverdue } from '../rotations/rotations';
@@ -23,11 +23,8 @@ import { pushUndoEntry } from '../undo/undo-stack';
 
 type KeeperCandidate = {
   player: LineupPlayer;
-  playedSec: number;
   /** The total at full time if the player goes in goal now. */
   finalSec: number;
-  /** True for the second-half keeper chosen before kick-off, whom the sheet preselects. */
-  isPlanned: boolean;
 };
 
 function canGoInGoal(status: PlayerStatus | undefined): boolean {
@@ -36,17 +33,14 @@ function canGoInGoal(status: PlayerStatus | undefined): boolean {
 
 /** Returns everyone who can go in goal, least-played first. */
 export function getKeeperCandidates(game: Game, nowMs: number): KeeperCandidate[] {
-  const currentSec = getCurrentSec(syncClock(game, nowMs));
-  const remainingSec = getGameLengthSec(game) - currentSec;
-  const plannedKeeperId = getPendingKeeperSwap(game)?.incomingId;
+  const currentSec = getWholeElapsedSec(game, nowMs);
+  const remainingSec = getRemainingSec(game, nowMs);
 
   const times = getPlayerTimes(game, currentSec).filter(({ status }) => canGoInGoal(status));
   times.sort((a, b) => a.playedSec - b.playedSec);
   return times.map(({ player, status, playedSec }) => ({
     player: createLineupPlayer(player, status),
-    playedSec,
     finalSec: playedSec + remainingSec,
-    isPlanned: player.id === plannedKeeperId,
   }));
 }
 

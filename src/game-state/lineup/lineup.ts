@@ -11,7 +11,7 @@ export type LineupPlayer = GamePlayer & {
 /** Each list is in lineup order, with non-rotating players last. */
 export type Lineup = Record<GamePlayer['position'], LineupPlayer[]>;
 
-const POSITIONS: Record<PlayerStatus, GamePlayer['position']> = {
+const POSITION_BY_STATUS: Record<PlayerStatus, GamePlayer['position']> = {
   field: 'field',
   goal: 'field',
   bench: 'bench',
@@ -22,11 +22,11 @@ const POSITIONS: Record<PlayerStatus, GamePlayer['position']> = {
 };
 
 export function isOnField(status: PlayerStatus): boolean {
-  return POSITIONS[status] === 'field';
+  return POSITION_BY_STATUS[status] === 'field';
 }
 
 export function isAvailable(status: PlayerStatus): boolean {
-  return POSITIONS[status] !== 'unavailable';
+  return POSITION_BY_STATUS[status] !== 'unavailable';
 }
 
 export function isRotating(status: PlayerStatus | undefined): status is 'field' | 'bench' {
@@ -66,7 +66,7 @@ export function getPlayer({ players }: Pick<Game, 'players'>, playerId: string):
 export function createLineupPlayer(player: GamePlayer, status: PlayerStatus): LineupPlayer {
   return {
     ...player,
-    position: POSITIONS[status],
+    position: POSITION_BY_STATUS[status],
     nonRotating: status === 'goal' || status === 'reserve',
     outReason: getOutReason(status),
   };

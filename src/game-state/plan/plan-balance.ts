@@ -42,20 +42,20 @@ type PlanOutline = {
 };
 
 /** In a very short game, the spread alone would count this as even. */
-function missesGame({ playedSec, shareSec }: PlayerTime): boolean {
+function hasNoPlayingTime({ playedSec, shareSec }: PlayerTime): boolean {
   return playedSec === 0 && Math.round(shareSec) > 0;
 }
 
 function getShortPlayers(finalTimes: readonly PlayerTime[]): ShortPlayer[] {
-  const planningSecs = finalTimes.map(getPlanningSec);
-  const maxSec = Math.max(...planningSecs);
-  const meanSec = sum(planningSecs) / planningSecs.length;
+  const planningTimesSec = finalTimes.map(getPlanningSec);
+  const maxSec = Math.max(...planningTimesSec);
+  const meanSec = sum(planningTimesSec) / planningTimesSec.length;
 
   const shortPlayers: ShortPlayer[] = [];
   for (const time of finalTimes) {
     const shortSec = Math.round(maxSec - getPlanningSec(time));
     const isFarBehind = shortSec > MAX_EVEN_SPREAD_SEC && getPlanningSec(time) < meanSec;
-    if (isFarBehind || missesGame(time)) {
+    if (isFarBehind || hasNoPlayingTime(time)) {
       shortPlayers.push({ player: time.player, projectedSec: time.playedSec, shortSec });
     }
   }
@@ -64,11 +64,11 @@ function getShortPlayers(finalTimes: readonly PlayerTime[]): ShortPlayer[] {
 
 /** Returns the spread that unlimited substitutions could reach at the latest calculation. */
 function getSpreadBoundSec(game: Game, finalTimes: readonly PlayerTime[]): number {
-  const planningTargetSecs = finalTimes.map(
+  const planningTargetsSec = finalTimes.map(
     ({ player, playedSec, creditSec }) =>
       (game.targets.secByPlayerId[player.id] ?? playedSec) + creditSec,
   );
-  return getSpreadSec(planningTargetSecs);
+  return getSpreadSec(planningTargetsSec);
 }
 
 /** Returns how fair the game ends if the plan is followed from nowMs. */
@@ -81,7 +81,7 @@ export function getPlanBalance(game: Game, nowMs: number): PlanBalance {
   const isLimitedToBreaks = game.config.planMode === 'breaksOnly' && !hasManualRotations(game);
   return {
     spreadSec,
-    isEven: spreadSec <= MAX_EVEN_SPREAD_SEC && !finalTimes.some(missesGame),
+    isEven: spreadSec <= MAX_EVEN_SPREAD_SEC && !finalTimes.some(hasNoPlayingTime),
     isBestPossible: isNearBound || isLimitedToBreaks,
     shortPlayers: getShortPlayers(finalTimes),
   };

@@ -34,17 +34,17 @@ export function getFixedRotations(game: Game): FixedRotation[] {
   return [{ dueSec: next.dueSec }, ...manualRotations.filter((row) => row !== next)];
 }
 
-function isClosedAtBreak({ dueSec, doneAtSec = dueSec }: Rotation, breakSec: number): boolean {
+function isClosedAtBreak({ dueSec, doneAtSec = dueSec }: Rotation, breakTimeSec: number): boolean {
   const isOnTime = Math.abs(doneAtSec - dueSec) <= ON_TIME_TOLERANCE_SEC;
-  return doneAtSec === breakSec || (dueSec === breakSec && isOnTime);
+  return doneAtSec === breakTimeSec || (dueSec === breakTimeSec && isOnTime);
 }
 
 /**
  * A break takes one rotation. In breaksOnly mode a done row may be followed by another, because a
  * player who arrives after it would otherwise wait a whole period.
  */
-export function canRotateAtBreak(game: Game, breakSec: number): boolean {
-  const rotations = getClosedRotations(game).filter((row) => isClosedAtBreak(row, breakSec));
+export function canRotateAtBreak(game: Game, breakTimeSec: number): boolean {
+  const rotations = getClosedRotations(game).filter((row) => isClosedAtBreak(row, breakTimeSec));
   if (game.config.planMode !== 'breaksOnly') return rotations.length === 0;
   return rotations.every(({ status }) => status === 'done');
 }

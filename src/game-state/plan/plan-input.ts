@@ -37,9 +37,9 @@ function getPlanMode({ planMode, periodSec, subsPerRotation }: GameConfig): Plan
 function getLockEndSec(game: Game, { previousStatus, statusSinceSec }: PlayerTime): number {
   if (!isRotating(previousStatus)) return 0;
 
-  const closedDueSecs = getClosedRotations(game).map(({ dueSec }) => dueSec);
+  const closedDueTimesSec = getClosedRotations(game).map(({ dueSec }) => dueSec);
   const laterBreakTimesSec = getBreakTimesSec(game).filter(
-    (breakSec) => breakSec > statusSinceSec && !closedDueSecs.includes(breakSec),
+    (breakTimeSec) => breakTimeSec > statusSinceSec && !closedDueTimesSec.includes(breakTimeSec),
   );
   return Math.min(statusSinceSec + SUB_LOCK_SEC, ...laterBreakTimesSec);
 }

@@ -1,4 +1,4 @@
-import { getTargetSecs } from '@/rotation';
+import { getTargetsSec } from '@/rotation';
 
 import { createPlanInput } from './plan-input';
 import { projectFinalTimes, projectGame } from './projection';
@@ -16,17 +16,17 @@ export function calculateTargets(game: Game): Targets {
   if (getGameLengthSec(game) === 0) return { calculatedAtSec, teamSec: 0, secByPlayerId: {} };
 
   const projected = projectGame(game, [], calculatedAtSec);
-  const planningTargetSecs = getTargetSecs(createPlanInput(projected, calculatedAtSec));
+  const planningTargetsSec = getTargetsSec(createPlanInput(projected, calculatedAtSec));
 
   const secByPlayerId: Targets['secByPlayerId'] = {};
   for (const { player, creditSec } of projectFinalTimes(game)) {
-    const planningTargetSec = planningTargetSecs.get(player.id);
+    const planningTargetSec = planningTargetsSec.get(player.id);
     if (planningTargetSec === undefined) continue;
     secByPlayerId[player.id] = Math.max(0, Math.round(planningTargetSec - creditSec));
   }
 
   // Clamped targets lie at either end, so the median is the level that the other players share.
-  const teamSec = Math.round(getMedian([...planningTargetSecs.values()]));
+  const teamSec = Math.round(getMedian([...planningTargetsSec.values()]));
   return { calculatedAtSec, teamSec, secByPlayerId };
 }
 

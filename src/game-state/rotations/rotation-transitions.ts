@@ -8,7 +8,7 @@ import type { Game, Rotation, UndoEntry } from '../schema';
 import { getUndoableEntry, revertEntry } from '../undo/undo';
 import { pushUndoEntry } from '../undo/undo-stack';
 
-const DOUBLE_TAP_WINDOW_MS = 800;
+const MIN_REPEAT_INTERVAL_MS = 800;
 
 /** Returns the row that a tap applies to. The second tap of a double tap applies to none. */
 function getTappedRotation(
@@ -19,7 +19,7 @@ function getTappedRotation(
   const isDoubleTap = game.undoStack.some(
     ({ action, atMs, atSec }) =>
       action.type === actionType &&
-      Math.abs(nowMs - atMs) < DOUBLE_TAP_WINDOW_MS &&
+      Math.abs(nowMs - atMs) < MIN_REPEAT_INTERVAL_MS &&
       Math.abs(getCurrentSec(game) - atSec) < FAST_FORWARD_RATE,
   );
   return isDoubleTap || game.state === 'ready' ? undefined : getPlannedRotations(game)[0];

@@ -1,8 +1,7 @@
 import { KEEPER_TEXT } from '@/components/keeper-text';
-import type { ShirtVariant } from '@/components/ui';
 import {
   type Game,
-  getElapsedSec,
+  getWholeElapsedSec,
   type LineupPlayer,
   type OutReason,
   type PlayerGameStat,
@@ -10,11 +9,6 @@ import {
 import { formatDuration } from '@/lib';
 
 import { formatTimePhrase } from './rotation-text';
-
-export function getShirtVariant({ position, nonRotating }: LineupPlayer): ShirtVariant {
-  if (position !== 'field') return 'bench';
-  return nonRotating ? 'keeper' : 'field';
-}
 
 export function formatPlayerPosition(
   { position, nonRotating, outReason }: LineupPlayer,
@@ -40,7 +34,7 @@ export function formatNextChange(game: Game, stat: PlayerGameStat, nowMs: number
   if (!nextChange) return player.position === 'field' ? 'On until the end' : 'Not planned to go on';
 
   const direction = nextChange.direction === 'on' ? 'On' : 'Off';
-  const waitSec = nextChange.atSec - Math.floor(getElapsedSec(game, nowMs));
+  const waitSec = nextChange.atSec - getWholeElapsedSec(game, nowMs);
   if (waitSec <= 0) return `Due ${nextChange.direction} now`;
   return `${direction} ${formatTimePhrase(game, nextChange.atSec)}, in ${formatDuration(waitSec)}`;
 }

@@ -1,6 +1,6 @@
 import { buildRotationPlan } from '@/rotation';
 
-import { advanceInput, createInput, planDueTimesSec, planPlayedSecs } from './builders';
+import { advanceInput, createInput, planDueTimesSec, planPlayedTimesSec } from './builders';
 
 const input = createInput({
   playerCount: 10,
@@ -15,7 +15,7 @@ test('rotates at the breaks only', () => {
 });
 
 test('10 players, 7 on court, 4×10: eight play 30:00 and two play 20:00', () => {
-  expect(planPlayedSecs(input).sort()).toEqual([1200, 1200, ...Array(8).fill(1800)]);
+  expect(planPlayedTimesSec(input).sort()).toEqual([1200, 1200, ...Array(8).fill(1800)]);
 });
 
 test('benches nobody for two quarters in a row', () => {

@@ -59,9 +59,13 @@ export function advanceInput(
   elapsedSec: number,
   doneRotations = buildRotationPlan(input).filter(({ dueSec }) => dueSec < elapsedSec),
 ): PlanInput {
-  const playedSecs = projectPlayedSec({ ...input, lengthSec: elapsedSec }, doneRotations);
+  const playedTimesSec = projectPlayedSec({ ...input, lengthSec: elapsedSec }, doneRotations);
   const players = input.players.map((player): PlanPlayer => {
-    const advanced = { ...player, playedSec: playedSecs.get(player.id) ?? 0, positionSinceSec: 0 };
+    const advanced = {
+      ...player,
+      playedSec: playedTimesSec.get(player.id) ?? 0,
+      positionSinceSec: 0,
+    };
     for (const { dueSec, offIds, onIds } of doneRotations) {
       if (![...offIds, ...onIds].includes(player.id)) continue;
       advanced.position = onIds.includes(player.id) ? 'field' : 'bench';
@@ -102,10 +106,10 @@ export function planDueTimesSec(input: PlanInput): number[] {
 }
 
 /** Returns the projected totals of the plan for input, in lineup order. */
-export function planPlayedSecs(input: PlanInput): number[] {
+export function planPlayedTimesSec(input: PlanInput): number[] {
   return [...projectPlayedSec(input, buildRotationPlan(input)).values()];
 }
 
 export function planSpreadSec(input: PlanInput): number {
-  return getSpreadSec(planPlayedSecs(input));
+  return getSpreadSec(planPlayedTimesSec(input));
 }

@@ -5,7 +5,7 @@ import {
   createInput,
   injurePlayer,
   planDueTimesSec,
-  planPlayedSecs,
+  planPlayedTimesSec,
   updatePlayers,
 } from './builders';
 
@@ -21,7 +21,7 @@ test('16 players, 9 on the field, 2×30, 7 subs every 10:00: everyone plays at l
     mode: createMode(600, 7),
   });
 
-  expect(Math.min(...planPlayedSecs(input))).toBe(1800);
+  expect(Math.min(...planPlayedTimesSec(input))).toBe(1800);
 });
 
 describe('pair count', () => {

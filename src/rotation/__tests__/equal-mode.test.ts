@@ -1,6 +1,6 @@
 import { buildRotationPlan } from '@/rotation';
 
-import { createInput, planDueTimesSec, planPlayedSecs, planSpreadSec } from './builders';
+import { createInput, planDueTimesSec, planPlayedTimesSec, planSpreadSec } from './builders';
 
 describe('8 players, 5 on the field, 2×20', () => {
   const input = createInput();
@@ -14,7 +14,7 @@ describe('8 players, 5 on the field, 2×20', () => {
   });
 
   test('gives everyone 25:00', () => {
-    expect(planPlayedSecs(input)).toEqual(Array(8).fill(1500));
+    expect(planPlayedTimesSec(input)).toEqual(Array(8).fill(1500));
   });
 });
 
@@ -26,7 +26,7 @@ describe('10 players, 9 on the field, 2×30', () => {
   });
 
   test('gives everyone 54:00', () => {
-    expect(planPlayedSecs(input)).toEqual(Array(10).fill(3240));
+    expect(planPlayedTimesSec(input)).toEqual(Array(10).fill(3240));
   });
 });
 
@@ -41,7 +41,7 @@ describe('12 players, 8 on the field, 2×20', () => {
   });
 
   test('gives everyone 26:40', () => {
-    expect(planPlayedSecs(input)).toEqual(Array(12).fill(1600));
+    expect(planPlayedTimesSec(input)).toEqual(Array(12).fill(1600));
   });
 });
 
@@ -56,7 +56,7 @@ describe('15 players, 5 on the field, 50 minutes', () => {
   });
 
   test('gives everyone 16:40', () => {
-    expect(planPlayedSecs(input)).toEqual(Array(15).fill(1000));
+    expect(planPlayedTimesSec(input)).toEqual(Array(15).fill(1000));
   });
 });
 

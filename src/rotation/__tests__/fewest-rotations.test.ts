@@ -1,6 +1,12 @@
 import { buildRotationPlan } from '@/rotation';
 
-import { advanceInput, createInput, injurePlayer, planPlayedSecs, planSpreadSec } from './builders';
+import {
+  advanceInput,
+  createInput,
+  injurePlayer,
+  planPlayedTimesSec,
+  planSpreadSec,
+} from './builders';
 
 const mode = { type: 'fewestRotations' } as const;
 
@@ -12,7 +18,7 @@ describe('8 players, 5 on the field, 2×20', () => {
   });
 
   test('gives everyone 25:00', () => {
-    expect(planPlayedSecs(input)).toEqual(Array(8).fill(1500));
+    expect(planPlayedTimesSec(input)).toEqual(Array(8).fill(1500));
   });
 });
 

@@ -1,7 +1,7 @@
-import { buildRotationPlan, getTargetSecs } from '@/rotation';
+import { buildRotationPlan, getTargetsSec } from '@/rotation';
 
 import { projectPlayedSec } from '../projection';
-import { createInput, createKeeperChange, planPlayedSecs, planSpreadSec } from './builders';
+import { createInput, createKeeperChange, planPlayedTimesSec, planSpreadSec } from './builders';
 
 describe.each(['p1', 'p9'])(
   '10 players, 7 on the field, 2×25, %s in goal after half time',
@@ -10,7 +10,7 @@ describe.each(['p1', 'p9'])(
     const input = createInput({ playerCount: 9, fieldCount: 6, periodMinutes: 25, keeperChange });
 
     test('sets a target of 35:00 for all ten', () => {
-      expect([...getTargetSecs(input).values()]).toEqual(Array(10).fill(2100));
+      expect([...getTargetsSec(input).values()]).toEqual(Array(10).fill(2100));
     });
 
     test('keeps all ten within 60 s of each other', () => {
@@ -50,7 +50,7 @@ test('breaksOnly gives the incoming keeper their outfield time before the change
     keeperChange: createKeeperChange({ incomingId: 'p7' }),
   });
 
-  expect(planPlayedSecs(input)).toEqual(Array(8).fill(1800));
+  expect(planPlayedTimesSec(input)).toEqual(Array(8).fill(1800));
 });
 
 test('breaksOnly finds the best split when the keepers’ credits are not whole quarters', () => {

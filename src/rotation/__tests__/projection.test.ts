@@ -1,4 +1,4 @@
-import { getMaxSubsPerRotation, getSpreadSec, getTargetSecs } from '@/rotation';
+import { getMaxSubsPerRotation, getSpreadSec, getTargetsSec } from '@/rotation';
 
 import { projectPlayedSec } from '../projection';
 import { createInput, createKeeperChange, updatePlayers } from './builders';
@@ -31,28 +31,28 @@ describe('projectPlayedSec', () => {
   });
 });
 
-describe('getTargetSecs', () => {
+describe('getTargetsSec', () => {
   const input = createInput({ playerCount: 4, fieldCount: 2, elapsedSec: 1800 });
 
   test('is T·F/N at kick-off', () => {
-    expect([...getTargetSecs(createInput()).values()]).toEqual(Array(8).fill(1500));
+    expect([...getTargetsSec(createInput()).values()]).toEqual(Array(8).fill(1500));
   });
 
   test('clamps a player who is above the level', () => {
-    const targetSecs = getTargetSecs(updatePlayers(input, { p1: { playedSec: 1000 } }));
+    const targetsSec = getTargetsSec(updatePlayers(input, { p1: { playedSec: 1000 } }));
 
-    expect([...targetSecs.values()]).toEqual([1000, 400, 400, 400]);
+    expect([...targetsSec.values()]).toEqual([1000, 400, 400, 400]);
   });
 
   test('clamps a player who cannot reach the level', () => {
     const played = { playedSec: 1200 };
-    const targetSecs = getTargetSecs(updatePlayers(input, { p1: played, p2: played, p3: played }));
+    const targetsSec = getTargetsSec(updatePlayers(input, { p1: played, p2: played, p3: played }));
 
-    expect([...targetSecs.values()]).toEqual([1400, 1400, 1400, 600]);
+    expect([...targetsSec.values()]).toEqual([1400, 1400, 1400, 600]);
   });
 
   test('is the whole game without a bench', () => {
-    expect([...getTargetSecs(createInput({ playerCount: 2 })).values()]).toEqual([2400, 2400]);
+    expect([...getTargetsSec(createInput({ playerCount: 2 })).values()]).toEqual([2400, 2400]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { buildRotationPlan, getTargetSecs, type PlanMode } from '@/rotation';
+import { buildRotationPlan, getTargetsSec, type PlanMode } from '@/rotation';
 
 import {
   advanceInput,
@@ -13,7 +13,7 @@ describe('8 players, 5 on the field, 2×20, a player with 10:00 is injured at 10
   const input = injurePlayer(advanceInput(createInput(), 600), 'p4');
 
   test('the other seven have a target of 27:09', () => {
-    expect([...getTargetSecs(input).values()].map(Math.round)).toEqual(Array(7).fill(1629));
+    expect([...getTargetsSec(input).values()].map(Math.round)).toEqual(Array(7).fill(1629));
   });
 
   test('the other seven finish within 30 s of each other', () => {

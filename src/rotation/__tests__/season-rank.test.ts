@@ -1,6 +1,6 @@
 import { buildRotationPlan, getSpreadSec, type PlanInput } from '@/rotation';
 
-import { createInput, planPlayedSecs } from './builders';
+import { createInput, planPlayedTimesSec } from './builders';
 
 const netball = createInput({
   playerCount: 10,
@@ -16,8 +16,8 @@ function setRanks(input: PlanInput, ranks: number[]): PlanInput {
 }
 
 function getRanksBelow(input: PlanInput, ranks: number[], thresholdSec: number) {
-  const playedSecs = planPlayedSecs(setRanks(input, ranks));
-  return ranks.filter((_, index) => (playedSecs[index] ?? 0) < thresholdSec).sort();
+  const playedTimesSec = planPlayedTimesSec(setRanks(input, ranks));
+  return ranks.filter((_, index) => (playedTimesSec[index] ?? 0) < thresholdSec).sort();
 }
 
 describe('the shorter shares go to the highest ranks', () => {
@@ -52,14 +52,14 @@ test('ranks do not change a plan that is already equal', () => {
 
 test('the season spread never exceeds one quarter over ten games', () => {
   const input = setRanks(netball, [0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
-  let seasonSecsByRank: number[] = Array(10).fill(0);
+  let seasonSecByRank: number[] = Array(10).fill(0);
   const spreadsSec = [];
 
   for (let gameIndex = 0; gameIndex < 10; gameIndex++) {
-    seasonSecsByRank = planPlayedSecs(input)
-      .map((playedSec, rank) => playedSec + (seasonSecsByRank[rank] ?? 0))
+    seasonSecByRank = planPlayedTimesSec(input)
+      .map((playedSec, rank) => playedSec + (seasonSecByRank[rank] ?? 0))
       .sort((a, b) => a - b);
-    spreadsSec.push(getSpreadSec(seasonSecsByRank));
+    spreadsSec.push(getSpreadSec(seasonSecByRank));
   }
 
   expect(Math.max(...spreadsSec)).toBe(600);

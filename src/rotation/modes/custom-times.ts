@@ -15,12 +15,12 @@ function getGridTimesSec(input: PlanInput, periodSec: number): number[] {
   for (let gridSec = periodSec; gridSec < input.lengthSec; gridSec += periodSec) {
     if (gridSec - periodSec / 2 < (input.lastDueSec ?? 0)) continue;
     if (fixedTimesSec.some((fixedSec) => isNearestGridTime(gridSec, fixedSec, periodSec))) continue;
-    const breakSec = breakTimesSec.find(
+    const breakTimeSec = breakTimesSec.find(
       (timeSec) =>
         Math.abs(timeSec - gridSec) <= input.warnLeadSec &&
         isNearestGridTime(gridSec, timeSec, periodSec),
     );
-    timesSec.push(breakSec ?? Math.round(gridSec));
+    timesSec.push(breakTimeSec ?? Math.round(gridSec));
   }
   return timesSec;
 }

@@ -52,10 +52,10 @@ function buildEqualPlan(context: PlanContext): PlannedRotation[] {
   if (exactPlan) return exactPlan;
 
   // Retiming alone could not compensate for the moves to breaks, so select players around them.
-  const pinnedBreakTimesSec = usableBreakTimesSec.filter((breakSec) => {
-    const nearestDueSec = Math.round(breakSec / equalPeriodSec) * equalPeriodSec;
+  const pinnedBreakTimesSec = usableBreakTimesSec.filter((breakTimeSec) => {
+    const nearestDueSec = Math.round(breakTimeSec / equalPeriodSec) * equalPeriodSec;
     const isRotation = nearestDueSec > 0 && nearestDueSec <= lengthSec - MIN_INTERVAL_SEC;
-    return isRotation && Math.abs(nearestDueSec - breakSec) <= warnLeadSec;
+    return isRotation && Math.abs(nearestDueSec - breakTimeSec) <= warnLeadSec;
   });
   const pinnedContext = { ...context, pinnedBreakTimesSec };
   const rule = createEvenRule(equalPeriodSec, [0, ...pinnedBreakTimesSec, lengthSec]);

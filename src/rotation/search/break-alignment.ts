@@ -3,31 +3,37 @@ import { MIN_INTERVAL_SEC } from '../limits';
 import { refineSchedule } from './retiming';
 import { getImbalanceSec, moveBoundary, type Schedule } from '../simulation/schedule';
 
-/** Moves the nearest movable rotation within warnLeadSec to breakSec. Returns whether one moved. */
-function moveRotationToBreak(schedule: Schedule, breakSec: number, warnLeadSec: number): boolean {
+/** Moves the nearest movable rotation within warnLeadSec to breakTimeSec. Returns whether one moved. */
+function moveRotationToBreak(
+  schedule: Schedule,
+  breakTimeSec: number,
+  warnLeadSec: number,
+): boolean {
   const { intervals } = schedule;
-  const index = intervals.findIndex((interval) => interval.endSec > breakSec);
+  const index = intervals.findIndex((interval) => interval.endSec > breakTimeSec);
   const current = intervals[index];
   if (!current) return false;
-  const isBreakOccupied = index > 0 && !current.isMovable && current.startSec === breakSec;
+  const isBreakOccupied = index > 0 && !current.isMovable && current.startSec === breakTimeSec;
   if (isBreakOccupied) return false;
 
-  const distanceBeforeSec = current.isMovable ? breakSec - current.startSec : Infinity;
-  const distanceAfterSec = intervals[index + 1]?.isMovable ? current.endSec - breakSec : Infinity;
+  const distanceBeforeSec = current.isMovable ? breakTimeSec - current.startSec : Infinity;
+  const distanceAfterSec = intervals[index + 1]?.isMovable
+    ? current.endSec - breakTimeSec
+    : Infinity;
   if (Math.min(distanceBeforeSec, distanceAfterSec) > warnLeadSec) return false;
 
   const movedIndex = distanceBeforeSec <= distanceAfterSec ? index : index + 1;
   const [earlier, later] = intervals.slice(movedIndex - 1);
   if (!earlier || !later) return false;
-  moveBoundary(earlier, later, breakSec);
+  moveBoundary(earlier, later, breakTimeSec);
   later.isMovable = false;
   return true;
 }
 
 function moveRotationsToBreaks(context: PlanContext, schedule: Schedule): boolean {
   let hasMoved = false;
-  for (const breakSec of context.usableBreakTimesSec) {
-    if (moveRotationToBreak(schedule, breakSec, context.warnLeadSec)) hasMoved = true;
+  for (const breakTimeSec of context.usableBreakTimesSec) {
+    if (moveRotationToBreak(schedule, breakTimeSec, context.warnLeadSec)) hasMoved = true;
   }
   return hasMoved;
 }

@@ -11,13 +11,15 @@ const UNEVEN_PLAN_COST_SEC = 120;
 
 /** Includes the stints that full time cuts short. */
 function countShortStints(context: PlanContext, schedule: Schedule): number {
-  const startSecs = new Map(context.players.map((player) => [player.id, player.positionSinceSec]));
+  const startSecById = new Map(
+    context.players.map((player) => [player.id, player.positionSinceSec]),
+  );
   let shortStintCount = 0;
   for (const { startSec, pairs } of schedule.intervals) {
     for (const { off, on } of pairs) {
-      if (startSec - (startSecs.get(off.id) ?? 0) < SHORT_STINT_SEC) shortStintCount++;
+      if (startSec - (startSecById.get(off.id) ?? 0) < SHORT_STINT_SEC) shortStintCount++;
       if (context.lengthSec - startSec < SHORT_STINT_SEC) shortStintCount++;
-      startSecs.set(on.id, startSec);
+      startSecById.set(on.id, startSec);
     }
   }
   return shortStintCount;

@@ -24,14 +24,14 @@ function createPoolPlayer(
   player: Omit<PlanPlayer, 'position'>,
   lineupIndex: number,
 ): PoolPlayer {
-  const { keeperChange, lengthSec, targetSecs } = context;
+  const { keeperChange, lengthSec, targetsSec } = context;
   const isIncomingKeeper = player.id === keeperChange?.incomingId;
   return {
     id: player.id,
     lineupIndex,
     tieBreakRank: player.tieBreakRank ?? 0,
     lockedUntilSec: player.lockedUntilSec ?? 0,
-    targetSec: targetSecs.get(player.id) ?? 0,
+    targetSec: targetsSec.get(player.id) ?? 0,
     exitSec: isIncomingKeeper ? keeperChange.atSec : lengthSec,
     playedSec: player.playedSec + (isIncomingKeeper ? keeperChange.incomingCreditSec : 0),
     positionSinceSec: player.positionSinceSec ?? 0,

@@ -40,7 +40,7 @@ function findAutomaticSlot(
   const hasValidRange = minSec <= maxSec;
   const movableSec = hasValidRange ? clamp(preferredSec, minSec, maxSec) : Infinity;
 
-  const breakSec = context.usableBreakTimesSec.find((timeSec) => {
+  const breakTimeSec = context.usableBreakTimesSec.find((timeSec) => {
     if (!isAfterSlot(timeSec, slot) || timeSec >= limitSec) return false;
     const isNearer = Math.abs(timeSec - preferredSec) <= Math.abs(movableSec - preferredSec);
     const isWithinLead = Math.abs(timeSec - movableSec) <= context.warnLeadSec;
@@ -48,7 +48,7 @@ function findAutomaticSlot(
     const isJustBefore = movableSec < timeSec && timeSec - movableSec < MIN_INTERVAL_SEC;
     return isNearer || isWithinLead || isJustBefore;
   });
-  if (breakSec !== undefined) return { type: 'pinned', dueSec: breakSec };
+  if (breakTimeSec !== undefined) return { type: 'pinned', dueSec: breakTimeSec };
   return hasValidRange ? { type: 'movable', dueSec: movableSec } : undefined;
 }
 

@@ -9,7 +9,7 @@ import type { Position } from '../types';
 /** Smaller differences come from rounded times and must not override the tie rules. */
 const TIE_TOLERANCE_SEC = STEP_SEC;
 
-/** A higher prioritySec is a stronger claim to the field. */
+/** The players with the highest prioritySec are selected for the field. */
 type QueueEntry = { player: PoolPlayer; prioritySec: number };
 
 function createEntries(
@@ -39,7 +39,7 @@ function prioritizeShortStints(fieldEntries: readonly QueueEntry[], dueSec: numb
   }
 }
 
-/** Is negative if a has the stronger claim to the field, and 0 for a tie. */
+/** Returns a negative number if a has the higher priority for the field, and 0 for a tie. */
 function comparePriority(a: QueueEntry, b: QueueEntry): number {
   if (a.prioritySec > b.prioritySec + TIE_TOLERANCE_SEC) return -1;
   if (b.prioritySec > a.prioritySec + TIE_TOLERANCE_SEC) return 1;

@@ -38,12 +38,12 @@ export function usePlanPreviews(input: GameInput | undefined): PlanPreviews {
   useEffect(() => {
     if (!isFocused || !input) return;
     const pendingModes = [...new Set([input.config.planMode, ...PLAN_MODES])];
-    const timer = setInterval(() => {
+    const intervalId = setInterval(() => {
       const planMode = pendingModes.shift();
       if (planMode) updatePreview(getModeInput(input, planMode));
-      else clearInterval(timer);
+      else clearInterval(intervalId);
     }, PLANNING_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => clearInterval(intervalId);
   }, [input, isFocused]);
 
   return input ? previews : {};

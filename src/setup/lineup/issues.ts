@@ -3,7 +3,7 @@ import type { GameConfig } from '@/game-state';
 import { findKeeperToBench, getKeeper } from './keepers';
 import { isRotating, listAvailablePlayers, type DraftPlayer, type StartingLineup } from './lineup';
 
-export const MAX_AVAILABLE_PLAYERS = 60;
+export const MAX_AVAILABLE_PLAYER_COUNT = 60;
 
 /** No plan can be built. */
 export type LineupError =
@@ -22,8 +22,8 @@ export type LineupWarning =
 export function findLineupError(lineup: StartingLineup): LineupError | undefined {
   const availableCount = listAvailablePlayers(lineup).length;
   if (availableCount === 0) return { type: 'nobodyAvailable' };
-  if (availableCount > MAX_AVAILABLE_PLAYERS) {
-    return { type: 'tooManyPlayers', excessCount: availableCount - MAX_AVAILABLE_PLAYERS };
+  if (availableCount > MAX_AVAILABLE_PLAYER_COUNT) {
+    return { type: 'tooManyPlayers', excessCount: availableCount - MAX_AVAILABLE_PLAYER_COUNT };
   }
 
   const vacancyCount = Math.min(

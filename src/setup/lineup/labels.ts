@@ -1,5 +1,3 @@
-import type { ShirtVariant } from '@/components/ui';
-
 import {
   getSlot,
   listAvailablePlayers,
@@ -15,16 +13,13 @@ export const TITLE_BY_POSITION: Record<Position, string> = {
   unavailable: 'Unavailable',
 };
 
+export const FULL_SHARE_MESSAGE = 'A half in goal is already a full share.';
+
 export const MOVE_LABEL_BY_POSITION: Record<Position, string> = {
   field: 'Move to field',
   bench: 'Move to bench',
   unavailable: 'Not here today',
 };
-
-export function getShirtVariant(player: DraftPlayer, position: Position): ShirtVariant {
-  if (position !== 'field') return 'bench';
-  return player.nonRotating ? 'keeper' : 'field';
-}
 
 /** Returns, for example, "8 of 9 here". */
 export function formatAttendance(lineup: StartingLineup): string {

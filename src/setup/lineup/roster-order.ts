@@ -12,7 +12,7 @@ export function applyRosterOrder(
 ): StartingLineup {
   const orderedIds = roster.map(({ id }) => id);
   const orderedPlayers = listAvailablePlayers(lineup).sort(
-    (first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id),
+    (a, b) => orderedIds.indexOf(a.id) - orderedIds.indexOf(b.id),
   );
   const { field, bench } = proposeLineup(orderedPlayers, lineup.onFieldCount);
   return { ...lineup, field, bench };

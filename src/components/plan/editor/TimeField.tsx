@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ClockReading, Game } from '@/game-state';
+import { hasPeriodInTime } from '@/game-state';
 
 import { Card, SegmentedControl, StepperRow } from '../../ui';
 import { getMaxClockSec, getPeriodOptions } from '../clock-entry';
-import { hasPeriodInTime } from '../period-text';
 
 const TIME_STEP_SEC = 15;
 

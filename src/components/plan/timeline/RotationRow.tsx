@@ -3,12 +3,13 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import {
   formatGameTime,
+  type Game,
   getBreakLabelAt,
   getClockReading,
   getPeriodLabel,
   getRotationNumber,
   getRotationPairs,
-  type Game,
+  hasPeriodInTime,
   type Rotation,
 } from '@/game-state';
 import { formatDuration } from '@/lib';
@@ -18,7 +19,6 @@ import { getRotationStatus, type RotationStatus, type RotationTiming } from './r
 import { TIME_COLUMN_WIDTH, type PairLayout } from './use-pair-layout';
 import { formatPair } from '../../player-names';
 import { AppText, Icon, Numeral } from '../../ui';
-import { hasPeriodInTime } from '../period-text';
 
 type ContentProps = { game: Game; rotation: Rotation; status: RotationStatus; layout: PairLayout };
 

@@ -30,12 +30,12 @@ function getClockColor(game: Game): ColorToken {
 }
 
 function StepButton({ game, deltaSec }: { game: Game; deltaSec: number }): ReactElement {
-  const playHaptic = useHapticFeedback();
+  const playFeedback = useHapticFeedback();
   const isEnabled = canAdjustClock(game, deltaSec);
 
   function stepClock(): void {
     updateGame((current, nowMs) => adjustClock(current, deltaSec, nowMs));
-    playHaptic('selection');
+    playFeedback('selection');
   }
 
   return (

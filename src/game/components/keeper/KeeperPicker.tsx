@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { getShirtVariant } from '@/components/shirt-variant';
 import { type PlayerOption, PlayerPicker } from '@/components/ui';
 import { getKeeperCandidates } from '@/game-state';
 import { formatDuration } from '@/lib';
 
-import { getShirtVariant } from '../../text/player-text';
 import type { LiveGame } from '../../use-live-game';
 
 type Props = LiveGame & { selectedId?: string; onSelect: (playerId: string) => void };

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui';
 import { getPlayer, type OutReason } from '@/game-state';
 
 import { KeeperPicker } from './KeeperPicker';
-import { changeKeeper, removePlayer } from '../../game-commands';
+import { changeKeeper, recordExit } from '../../game-commands';
 import { formatExitTitle } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
@@ -18,7 +18,7 @@ export function NewKeeperSheet({ controller, keeperId, outReason }: Props): Reac
   const reasonText = outReason ? formatExitTitle(name, outReason) : `${name} joins the rotation`;
 
   function selectKeeper(newKeeperId: string): void {
-    if (outReason) removePlayer(controller, { playerId: keeperId, reason: outReason, newKeeperId });
+    if (outReason) recordExit(controller, { playerId: keeperId, reason: outReason, newKeeperId });
     else changeKeeper(controller, keeperId, newKeeperId);
   }
 

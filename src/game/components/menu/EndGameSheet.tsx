@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet, hideToast } from '@/components/ui';
-import { endGame, getElapsedSec, getGameLengthSec, isPlayOver } from '@/game-state';
+import { endGame, getRemainingSec, isPlayOver } from '@/game-state';
 import { formatDuration } from '@/lib';
 import { useAppNavigation } from '@/navigation';
 
@@ -14,7 +14,7 @@ export function EndGameSheet({ controller }: Props): ReactElement {
   const { game, nowMs, closeSheet, runAfterCatchUp } = controller;
   const navigation = useAppNavigation();
   const isFullTime = isPlayOver(game);
-  const remainingSec = getGameLengthSec(game) - Math.floor(getElapsedSec(game, nowMs));
+  const remainingSec = getRemainingSec(game, nowMs);
   const message = isFullTime
     ? 'The minutes become final, and the summary opens.'
     : `There’s still ${formatDuration(remainingSec)} to play. The summary will cover the time played so far, and the game can’t be restarted.`;

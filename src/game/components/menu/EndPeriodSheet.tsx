@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
-import { endPeriod, getCurrentPeriodLabel, getElapsedSec, getPeriodEndSec } from '@/game-state';
+import {
+  endPeriod,
+  getCurrentPeriodLabel,
+  getPeriodEndSec,
+  getWholeElapsedSec,
+} from '@/game-state';
 import { formatDuration } from '@/lib';
 
 import { applyChangeWithoutUndo } from '../../lineup-change';
@@ -11,8 +16,7 @@ type Props = { controller: GameController };
 
 export function EndPeriodSheet({ controller: { game, nowMs, closeSheet } }: Props): ReactElement {
   const periodLabel = getCurrentPeriodLabel(game);
-  const remainingSec =
-    getPeriodEndSec(game, game.periodIndex) - Math.floor(getElapsedSec(game, nowMs));
+  const remainingSec = getPeriodEndSec(game, game.periodIndex) - getWholeElapsedSec(game, nowMs);
 
   function finishPeriod(): void {
     closeSheet();

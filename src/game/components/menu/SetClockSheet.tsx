@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { getMaxClockSec, getPeriodOptions, hasPeriodInTime } from '@/components/plan';
+import { getMaxClockSec, getPeriodOptions } from '@/components/plan';
 import { Button, FieldError, NumberFields, SegmentedControl, Sheet } from '@/components/ui';
 import {
   type ClockReading,
   type Game,
   getClockReading,
-  getElapsedSec,
   getPeriodLabel,
   getPeriodStartSec,
   getSubsMovedByClock,
+  getWholeElapsedSec,
+  hasPeriodInTime,
   parseClockReading,
 } from '@/game-state';
 import { formatDuration } from '@/lib';
@@ -20,7 +21,7 @@ import type { GameController } from '../../use-game-controller';
 /** In a break, the clock is usually set because the next period has started without it. */
 function getDefaultReading(game: Game, nowMs: number): ClockReading {
   const periodIndex = game.state === 'break' ? game.periodIndex + 1 : game.periodIndex;
-  return getClockReading(game, Math.floor(getElapsedSec(game, nowMs)), periodIndex);
+  return getClockReading(game, getWholeElapsedSec(game, nowMs), periodIndex);
 }
 
 function formatInstruction(game: Game, { periodIndex }: ClockReading): string {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type PlayerOption, PlayerPicker, Sheet } from '@/components/ui';
 import { getLineup } from '@/game-state';
 
-import { addPlayer } from '../../game-commands';
+import { recordArrival } from '../../game-commands';
 import { formatPlayerPosition } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
@@ -19,7 +19,7 @@ export function ArrivalSheet({ controller }: Props): ReactElement {
 
   function selectPlayer(playerId: string): void {
     const player = unavailable.find(({ id }) => id === playerId);
-    if (player) addPlayer(controller, player);
+    if (player) recordArrival(controller, player);
   }
 
   return (

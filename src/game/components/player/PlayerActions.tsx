@@ -11,7 +11,7 @@ import {
   type OutReason,
 } from '@/game-state';
 
-import { addPlayer, changeKeeper, removePlayer } from '../../game-commands';
+import { recordArrival, changeKeeper, recordExit } from '../../game-commands';
 import { formatArrivalTitle } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
@@ -55,7 +55,9 @@ export function PlayerActions({ controller, player }: Props): ReactElement {
   const { swapLabel } = useKeeperText();
   if (player.position === 'unavailable') {
     const label = formatArrivalTitle(player.name, player.outReason);
-    return <Button label={label} icon="person-add" onPress={() => addPlayer(controller, player)} />;
+    return (
+      <Button label={label} icon="person-add" onPress={() => recordArrival(controller, player)} />
+    );
   }
 
   const isKeeper = player.position === 'field' && player.nonRotating;
@@ -67,7 +69,7 @@ export function PlayerActions({ controller, player }: Props): ReactElement {
 
   function markOut(reason: OutReason): void {
     if (canChooseKeeper) chooseKeeper(reason);
-    else removePlayer(controller, { playerId: player.id, reason });
+    else recordExit(controller, { playerId: player.id, reason });
   }
 
   return (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useKeeperText } from '@/components/keeper-text';
+import { getShirtVariant } from '@/components/shirt-variant';
 import { Notice, Sheet, Shirt } from '@/components/ui';
 import { getPlayer, getPlayerStats, isPlayOver } from '@/game-state';
 
 import { PlayerActions } from './PlayerActions';
 import { PlayerFigures } from './PlayerFigures';
-import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
+import { formatPlayerPosition } from '../../text/player-text';
 import type { GameController } from '../../use-game-controller';
 
 type Props = { controller: GameController; playerId: string };

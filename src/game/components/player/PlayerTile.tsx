@@ -3,13 +3,14 @@ import { Pressable, View } from 'react-native';
 
 import { useKeeperText } from '@/components/keeper-text';
 import { type Side, STYLE_BY_SIDE } from '@/components/plan';
+import { getShirtVariant } from '@/components/shirt-variant';
 import { AppText, Icon, type IconName, Numeral, Shirt } from '@/components/ui';
 import type { GamePlayer, LineupPlayer } from '@/game-state';
 import { formatDuration } from '@/lib';
 import type { ColorToken } from '@/theme';
 
 import type { TileSize } from './tile-layout';
-import { formatPlayerPosition, getShirtVariant } from '../../text/player-text';
+import { formatPlayerPosition } from '../../text/player-text';
 
 const METRICS_BY_SIZE = {
   regular: {

@@ -1,12 +1,13 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
+import { getShirtVariant } from '@/components/shirt-variant';
 import { AppText, Divider, Pill, Shirt } from '@/components/ui';
 
 import { DraggableRow, LONG_PRESS_MS } from './DraggableRow';
 import type { DragContext } from '../../drag/drag-gesture';
 import { getMoveActions } from '../../lineup/accessibility-actions';
-import { getShirtVariant, TITLE_BY_POSITION } from '../../lineup/labels';
+import { TITLE_BY_POSITION } from '../../lineup/labels';
 import type { DraftPlayer, LineupSlot, Position } from '../../lineup/lineup';
 
 type Badge = ComponentProps<typeof Pill>;
@@ -78,7 +79,10 @@ export const LineupRow = memo(function LineupRow(props: Props): ReactElement {
         delayLongPress={LONG_PRESS_MS}
         className="flex-1 flex-row items-center gap-3 pl-3.5 active:opacity-60"
       >
-        <Shirt player={player} variant={getShirtVariant(player, resultingPosition)} />
+        <Shirt
+          player={player}
+          variant={getShirtVariant({ ...player, position: resultingPosition })}
+        />
         <AppText
           variant="label"
           color={resultingPosition === 'unavailable' ? 'secondary' : 'primary'}

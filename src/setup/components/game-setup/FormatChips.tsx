@@ -15,12 +15,8 @@ type Props = {
   onChange: (format: GameFormat) => void;
 };
 
-function isSameFormat(first: GameFormat, second: GameFormat): boolean {
-  return (
-    first.onFieldCount === second.onFieldCount &&
-    first.breaks === second.breaks &&
-    first.lengthSec === second.lengthSec
-  );
+function isSameFormat(a: GameFormat, b: GameFormat): boolean {
+  return a.onFieldCount === b.onFieldCount && a.breaks === b.breaks && a.lengthSec === b.lengthSec;
 }
 
 export function FormatChips({ formats, value, onChange }: Props): ReactElement {

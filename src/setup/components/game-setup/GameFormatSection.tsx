@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { formatPeriods } from '@/components/plan';
-import { ListCard, StepperRow } from '@/components/ui';
+import { ListCard } from '@/components/ui';
 import { getPeriodCount } from '@/game-state';
 import { SEC_PER_MINUTE } from '@/lib';
-import { DEMO_SQUAD_SIZE_RANGE, getSport, setDemoSquadSize, type GameFormat } from '@/team';
+import { DemoSquadSizeRow, type GameFormat, getSport } from '@/team';
 
 import { ConfigStepper, type SetupForm } from './ConfigStepper';
 import { FormatChips } from './FormatChips';
@@ -49,13 +49,8 @@ export function GameFormatSection({ form }: Props): ReactElement {
           step={getPeriodCount(config) * SEC_PER_MINUTE}
         />
         {team.isDemo && (
-          <StepperRow
-            {...DEMO_SQUAD_SIZE_RANGE}
-            title="Squad size"
-            subtitle="Match your team"
-            unit="count"
-            value={roster.length}
-            onChange={setDemoSquadSize}
+          <DemoSquadSizeRow
+            squadSize={roster.length}
             onValidityChange={(isValid) => form.setFieldValidity('squadSize', isValid)}
           />
         )}

@@ -5,11 +5,11 @@ import { Notice } from '@/components/ui';
 import type { GameConfig } from '@/game-state';
 
 import { isMissingBreaks } from '../../config/config-errors';
-import { MAX_AVAILABLE_PLAYERS, type LineupError } from '../../lineup/issues';
+import { MAX_AVAILABLE_PLAYER_COUNT, type LineupError } from '../../lineup/issues';
 
 const REMEDY_BY_LINEUP_ERROR: Record<LineupError['type'], string> = {
   nobodyAvailable: 'Choose who is here in the next step.',
-  tooManyPlayers: `Choose up to ${MAX_AVAILABLE_PLAYERS} players in the next step.`,
+  tooManyPlayers: `Choose up to ${MAX_AVAILABLE_PLAYER_COUNT} players in the next step.`,
   fieldNotFull: 'Fill the field in the next step.',
   noRotatingFieldPlayer: 'Everyone on the field stays on. Put more players on the field.',
 };

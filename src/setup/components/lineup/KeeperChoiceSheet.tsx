@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getShirtVariant } from '@/components/shirt-variant';
 import { Button, PlayerPicker, Sheet, type PlayerOption } from '@/components/ui';
 
 import {
@@ -10,7 +11,6 @@ import {
   setKeeper,
   setPlannedKeeper,
 } from '../../lineup/keepers';
-import { getShirtVariant } from '../../lineup/labels';
 import { getSlot, listAvailablePlayers, type StartingLineup } from '../../lineup/lineup';
 
 const CHOICE_BY_ROLE = {
@@ -48,7 +48,8 @@ export function KeeperChoiceSheet({ keeperRole, lineup, onSubmit, onClose }: Pro
   const candidates = listAvailablePlayers(lineup).filter((player) => player !== excludedPlayer);
 
   const options = candidates.map((player): PlayerOption => {
-    const shirtVariant = getShirtVariant(player, getSlot(lineup, player.id).position);
+    const { position } = getSlot(lineup, player.id);
+    const shirtVariant = getShirtVariant({ ...player, position });
     return { player, shirtVariant: player.id === selectedId ? 'keeper' : shirtVariant };
   });
 

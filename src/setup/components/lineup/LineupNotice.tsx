@@ -8,11 +8,12 @@ import { useIsDraftStale } from '../../draft-store';
 import {
   findLineupError,
   findLineupWarning,
-  MAX_AVAILABLE_PLAYERS,
+  MAX_AVAILABLE_PLAYER_COUNT,
   type LineupError,
   type LineupWarning,
 } from '../../lineup/issues';
 import { benchPlannedKeeper, setNonRotating } from '../../lineup/keepers';
+import { FULL_SHARE_MESSAGE } from '../../lineup/labels';
 import { fitField } from '../../lineup/lineup';
 import type { GameDraft } from '../../use-game-draft';
 
@@ -38,7 +39,7 @@ function describeError(
       };
     case 'tooManyPlayers':
       return {
-        title: `A game takes up to ${MAX_AVAILABLE_PLAYERS} players`,
+        title: `A game takes up to ${MAX_AVAILABLE_PLAYER_COUNT} players`,
         message: `Mark ${error.excessCount} more as away.`,
         action: attendanceAction,
       };
@@ -73,7 +74,7 @@ function describeWarning(
     case 'plannedKeeperOnField':
       return {
         title: `Start ${warning.player.name} on the bench?`,
-        message: 'A half in goal is already a full share.',
+        message: FULL_SHARE_MESSAGE,
         action: { label: 'Swap', onPress: () => setLineup(benchPlannedKeeper(lineup, config)) },
       };
     case 'playingShort':

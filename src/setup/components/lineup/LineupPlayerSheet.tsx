@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getShirtVariant } from '@/components/shirt-variant';
 import { ListCard, ListRow, PlayerPicker, SectionHeader, Sheet, Shirt } from '@/components/ui';
 
-import { getShirtVariant } from '../../lineup/labels';
 import {
   getSlot,
   isRotating,
@@ -53,7 +53,9 @@ export function LineupPlayerSheet({
     <Sheet
       title={player.name}
       subtitle={[STATUS_BY_POSITION[position], startingReason].filter(Boolean).join(' · ')}
-      leading={<Shirt player={player} variant={getShirtVariant(player, position)} size={48} />}
+      leading={
+        <Shirt player={player} variant={getShirtVariant({ ...player, position })} size={48} />
+      }
       onClose={onClose}
     >
       <ListCard>

@@ -8,6 +8,7 @@ import { AttendanceSheet } from './AttendanceSheet';
 import { KeeperChoiceSheet, type KeeperRole } from './KeeperChoiceSheet';
 import { LineupPlayerSheet } from './LineupPlayerSheet';
 import { benchPlannedKeeper, findKeeperToBench } from '../../lineup/keepers';
+import { FULL_SHARE_MESSAGE } from '../../lineup/labels';
 import type { DraftPlayer, StartingLineup } from '../../lineup/lineup';
 import type { GameDraft } from '../../use-game-draft';
 
@@ -31,7 +32,7 @@ export function LineupSheet({ sheet, draft, onClose }: Props): ReactElement {
     showToast({
       tone: 'info',
       title: `${benchedPlayer.name} starts on the bench`,
-      message: 'A half in goal is already a full share.',
+      message: FULL_SHARE_MESSAGE,
     });
   }
 
