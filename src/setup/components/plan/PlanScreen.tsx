@@ -23,7 +23,9 @@ function DraftPlanView({ draft }: { draft: GameDraft }): ReactElement {
 
   function openGame({ state }: Game): void {
     const name = state === 'finished' ? 'Summary' : 'Game';
-    navigation.reset({ index: 1, routes: [{ name: 'Teams' }, { name }] });
+    // With its key, Teams stays mounted.
+    const teamsRouteKey = navigation.getState().routes[0]?.key;
+    navigation.reset({ index: 1, routes: [{ name: 'Teams', key: teamsRouteKey }, { name }] });
   }
 
   function startGame(): void {

@@ -33,6 +33,7 @@ export function PlayerList({
     <FlatList
       data={players}
       initialNumToRender={12}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={`${CONTENT_COLUMN_CLASS} grow pb-5`}
       ListHeaderComponent={header}
