@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, type NativeEventSubscription, Platform } from 'react-native';
 
 import { useAppNavigation } from '@/navigation';
 
@@ -8,16 +7,24 @@ import { useAppNavigation } from '@/navigation';
 export function useBackOverride(onBack: () => void): void {
   const navigation = useAppNavigation();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  const handleBackPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    let subscription: NativeEventSubscription | undefined;
+    // The latest listener runs first. At launch, the navigator adds its own after this effect.
+    const timeoutId = setTimeout(() => {
+      subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    }, 0);
+    return () => {
+      clearTimeout(timeoutId);
+      subscription?.remove();
+    };
+  }, []);
 
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: false });
