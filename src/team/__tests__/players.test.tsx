@@ -4,11 +4,13 @@ import {
   enterText,
   launchApp,
   pressButton,
+  pressControl,
   relaunchApp,
   setSwitch,
 } from '@tests/support/app-driver';
 import { createPausedGame } from '@tests/support/game-builders';
 import { getActiveGame } from '@tests/support/game-driver';
+import { createStoredHistory, createSummary } from '@tests/support/history-builders';
 import { PRO_ENTITLEMENT } from '@tests/support/subscription-builders';
 import { createStoredTeams } from '@tests/support/team-builders';
 import { launchToTeam } from '@tests/support/team-driver';
@@ -141,6 +143,17 @@ describe('editing a player', () => {
     await openDeletionOfAva();
 
     expect(screen.getByText(/adding them again would need Pro/)).toBeOnTheScreen();
+  });
+
+  test('a deletion leaves a saved game unchanged', async () => {
+    await launchToTeam({}, createStoredHistory([createSummary()]));
+    await openDeletionOfAva();
+    await pressButton('Delete player');
+
+    await pressControl('tab', 'History');
+    await pressButton(/^Even game, 8 players/);
+
+    expect(screen.getByLabelText('Ava, played 25:00, on target')).toBeOnTheScreen();
   });
 
   test('a deletion leaves the game in progress unchanged', async () => {
