@@ -1,40 +1,6 @@
 import * as fc from 'fast-check';
 
-import {
-  adjustClock,
-  backdateRotation,
-  catchUpRotations,
-  completeRotation,
-  completeRotationOnTime,
-  editRotation,
-  endGame,
-  endPeriod,
-  endRehearsal,
-  type Game,
-  type GamePlayer,
-  getGameLengthSec,
-  getKeeperId,
-  getLineup,
-  getLineupBeforeRotation,
-  getNextRotation,
-  getPlannedRotations,
-  keepKeeper,
-  markPlayerAvailable,
-  markPlayerOut,
-  pauseClock,
-  replaceRotationPlayer,
-  resetPlan,
-  resolveGame,
-  setAutoComplete,
-  setClock,
-  skipRotation,
-  startClock,
-  startFastForward,
-  stopFastForward,
-  substitutePlayer,
-  swapKeeper,
-  undoLastAction,
-} from '@/game-state';
+import { type Game, getNextRotation, resolveGame } from '@/game-state';
 import { MS_PER_SEC } from '@/lib';
 
 import {
@@ -44,6 +10,7 @@ import {
   type GameOptions,
   NOW_MS,
 } from './game-builders';
+import { type Choices, type Transition, TRANSITIONS } from './scenario-transitions';
 
 /** Pass to fc.assert. PROPERTY_RUN_COUNT and PROPERTY_SEED override the quick, fixed default. */
 export const PROPERTY_PARAMETERS = {
@@ -51,108 +18,19 @@ export const PROPERTY_PARAMETERS = {
   seed: Number(process.env.PROPERTY_SEED ?? 1),
 };
 
-/** Two integers from 0 to 99, from which an action derives its arguments for the current game. */
-type Choices = [number, number];
-
-type Transition = (game: Game, nowMs: number, choices: Choices) => Game;
-
-function pickId(players: readonly GamePlayer[], choice: number): string {
-  return players[choice % players.length]?.id ?? 'nobody';
-}
-
-function pickGameSec(game: Game, choice: number): number {
-  return Math.round((getGameLengthSec(game) * choice) / 100);
-}
-
-function editAnyRotation(game: Game, nowMs: number, [first, second]: Choices): Game {
-  const rotations = getPlannedRotations(game);
-  const rotation = rotations[first % rotations.length];
-  if (!rotation) return game;
-
-  const { field, bench } = getLineupBeforeRotation(game, rotation.id);
-  const edit = {
-    id: rotation.id,
-    dueSec: rotation.dueSec + (second - 50) * 5,
-    offIds: [pickId(field, second)],
-    onIds: [pickId(bench, first)],
-  };
-  const result = editRotation(game, edit, nowMs);
-  return result.ok ? result.game : game;
-}
-
-function replaceAnyRotationPlayer(game: Game, nowMs: number, [choice]: Choices): Game {
-  const playerId = getPlannedRotations(game)[0]?.offIds[0] ?? 'nobody';
-  const replacementId = pickId(getLineup(game).field, choice);
-  return replaceRotationPlayer(game, { playerId, replacementId }, nowMs);
-}
-
-function markAnyPlayerOut(game: Game, nowMs: number, [first, second]: Choices): Game {
-  const playerId = pickId(game.players, first);
-  const reason = second % 2 === 0 ? 'injured' : 'left';
-  return markPlayerOut(
-    game,
-    { playerId, reason, newKeeperId: pickId(game.players, second) },
-    nowMs,
-  );
-}
-
-function substituteAnyPlayer(game: Game, nowMs: number, [first, second]: Choices): Game {
-  const { field, bench } = getLineup(game);
-  return substitutePlayer(
-    game,
-    { offId: pickId(field, first), onId: pickId(bench, second) },
-    nowMs,
-  );
-}
-
-function putInGoal(game: Game, incomingId: string, nowMs: number): Game {
-  return swapKeeper(game, { outgoingId: getKeeperId(game) ?? 'nobody', incomingId }, nowMs);
-}
-
-const TRANSITIONS = {
-  resolveGame,
-  startClock,
-  pauseClock,
-  startFastForward,
-  stopFastForward,
-  endRehearsal,
-  endPeriod,
-  endGame,
-  completeRotation,
-  completeRotationOnTime,
-  backdateRotation,
-  skipRotation,
-  undoLastAction,
-  keepKeeper,
-  resetPlan,
-  editRotation: editAnyRotation,
-  replaceRotationPlayer: replaceAnyRotationPlayer,
-  markPlayerOut: markAnyPlayerOut,
-  substitutePlayer: substituteAnyPlayer,
-  rewindClock: (game, nowMs) => adjustClock(game, -10, nowMs),
-  advanceClock: (game, nowMs) => adjustClock(game, 10, nowMs),
-  setClock: (game, nowMs, [choice]) => setClock(game, pickGameSec(game, choice), nowMs),
-  catchUpRotations: (game, nowMs, [choice]) => catchUpRotations(game, choice % 5, nowMs),
-  toggleAutoComplete: (game, nowMs) => setAutoComplete(game, !game.autoComplete, nowMs),
-  swapKeeper: (game, nowMs, [choice]) => putInGoal(game, pickId(game.players, choice), nowMs),
-  swapPlannedKeeper: (game, nowMs) => putInGoal(game, game.plannedKeeperId ?? 'nobody', nowMs),
-  markPlayerAvailable: (game, nowMs, [choice]) =>
-    markPlayerAvailable(game, pickId(getLineup(game).unavailable, choice), nowMs),
-} satisfies Record<string, Transition>;
-
 type ActionType = keyof typeof TRANSITIONS;
 
-export type GameAction = {
+type ScenarioAction = {
   /** The change of system time before the action, or a wait until the next row is due. */
   delay: number | 'untilDue';
   type: ActionType;
   choices: Choices;
 };
 
-type GameScenario = { options: GameOptions; actions: GameAction[] };
+type GameScenario = { options: GameOptions; actions: ScenarioAction[] };
 
 /** before is the game resolved at nowMs, and game is the result of action. */
-export type ScenarioStep = { before: Game; action: GameAction; game: Game; nowMs: number };
+export type ScenarioStep = { before: Game; action: ScenarioAction; game: Game; nowMs: number };
 
 /** The default weight is 5. Nothing applies after endGame, and few actions while paused. */
 const ACTION_WEIGHTS: Partial<Record<ActionType, number>> = {
@@ -175,7 +53,7 @@ const delayArbitrary = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: -3600 * MS_PER_SEC, max: 0 }) },
 );
 
-const actionArbitrary: fc.Arbitrary<GameAction> = fc.record({
+const actionArbitrary: fc.Arbitrary<ScenarioAction> = fc.record({
   delay: delayArbitrary,
   type: fc.oneof(
     ...(Object.keys(TRANSITIONS) as ActionType[]).map((type) => ({
@@ -218,7 +96,7 @@ export const gameScenarioArbitrary: fc.Arbitrary<GameScenario> = fc.record({
   actions: fc.array(actionArbitrary, { maxLength: 50, size: 'max' }),
 });
 
-function getDelayMs(game: Game, { delay }: GameAction, nowMs: number): number {
+function getDelayMs(game: Game, { delay }: ScenarioAction, nowMs: number): number {
   if (delay !== 'untilDue') return delay;
   return Math.max(0, getNextRotation(game, nowMs)?.dueInSec ?? 0) * MS_PER_SEC;
 }
