@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { useGameStore } from '@/game';
-import { enterText, pressButton, relaunchApp, setSwitch } from '@tests/support/app-driver';
+import { pressButton, relaunchApp, setSwitch } from '@tests/support/app-driver';
 import {
   createFinishedGame,
   createHalfTimeGame,
@@ -9,7 +8,13 @@ import {
   createReadyGame,
   createRunningGame,
 } from '@tests/support/game-builders';
-import { chooseMenuItem, getClock, launchGame } from '@tests/support/game-driver';
+import {
+  chooseMenuItem,
+  getActiveGame,
+  getClock,
+  launchGame,
+  submitClock,
+} from '@tests/support/game-driver';
 
 const AVA_TILE = /^Ava, .*, played/;
 
@@ -23,10 +28,6 @@ function createOverdueGame(options) {
 
 function createCatchUpGame(options) {
   return createRunningGame({ elapsedSec: 960, ...options });
-}
-
-function getActiveGame() {
-  return useGameStore.getState().game;
 }
 
 async function expectActionToSurviveRelaunch(createGame, runAction) {
@@ -72,8 +73,7 @@ describe('a killed process loses nothing after', () => {
   test('setting the clock', async () => {
     await expectActionToSurviveRelaunch(createMidHalfGame, async () => {
       await chooseMenuItem('Set clock');
-      await enterText('Clock, minutes', '2');
-      await pressButton('Set clock');
+      await submitClock('2', '0');
     });
   });
 

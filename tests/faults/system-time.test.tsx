@@ -1,6 +1,12 @@
-import { enterText, pressButton, relaunchApp, suspendApp } from '@tests/support/app-driver';
+import { pressButton, relaunchApp, suspendApp } from '@tests/support/app-driver';
 import { createRunningGame } from '@tests/support/game-builders';
-import { chooseMenuItem, getClock, getPlayerTile, launchGame } from '@tests/support/game-driver';
+import {
+  chooseMenuItem,
+  getClock,
+  getPlayerTile,
+  launchGame,
+  submitClock,
+} from '@tests/support/game-driver';
 
 beforeEach(async () => {
   await launchGame(createRunningGame, { elapsedSec: 300 });
@@ -9,9 +15,7 @@ beforeEach(async () => {
 
 async function setClockToSixMinutes() {
   await chooseMenuItem('Set clock');
-  await enterText('Clock, minutes', '6');
-  await enterText('Clock, seconds', '0');
-  await pressButton('Set clock');
+  await submitClock('6', '0');
 }
 
 test('the clock keeps its saved time when the system time is set back before a launch', async () => {
