@@ -59,7 +59,7 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent): 
           </View>
         </Pressable>
         {action && (
-          <View className="max-w-[40%]">
+          <View className="max-w-[32%]">
             <TextButton {...action} color="accent" cancelable={false} onPress={runAction} />
             <TouchBlocker key={title} />
           </View>
