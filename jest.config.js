@@ -17,7 +17,10 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also transforms React Native's lazy modules.
+  testTimeout: 120_000,
+  // Every whole-app test file loads its own copy of React Native.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
