@@ -32,7 +32,8 @@ function formatCompletionTitle(displayed: DisplayedRotation): string {
   const { rotation, rotationNumber, phase, dueInSec } = displayed;
   const title = `Rotation ${rotationNumber} done`;
   const isLate = isRotationLate({ ...rotation, doneAtSec: rotation.dueSec - dueInSec });
-  if (isLate) return `${title} ${formatDuration(dueInSec)} late`;
+  // Shorter, because this toast shares its width with "It happened on time".
+  if (isLate) return `Done ${formatDuration(dueInSec)} late`;
   return phase === 'upcoming' ? `${title} ${formatDuration(dueInSec)} early` : title;
 }
 

@@ -70,6 +70,14 @@ describe('tick-off', () => {
     expect(getPlayerTile('Ava')).toHaveAccessibleName(/on the bench, played 4:50/);
   });
 
+  test('states the delay of a late one', async () => {
+    await launchGame(createRunningGame, { elapsedSec: 390 });
+
+    await pressButton('Subs done');
+
+    expect(getToast()).toHaveTextContent(/Done 1:30 late/);
+  });
+
   test('offers to move a late one to its due time', async () => {
     await launchGame(createRunningGame, { elapsedSec: 390 });
     await pressButton('Subs done');
