@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 
-import { useGameStore } from '@/game';
+import { getGameRouteName, useGameStore } from '@/game';
 import type { RootStackParamList } from '@/navigation';
 
 type StackState = { routes: { name: keyof RootStackParamList }[] };
@@ -11,7 +11,7 @@ export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 export function getActiveGameStackState(): StackState {
   const { game } = useGameStore.getState();
   if (!game) return { routes: [{ name: 'Teams' }] };
-  return { routes: [{ name: 'Teams' }, { name: game.state === 'finished' ? 'Summary' : 'Game' }] };
+  return { routes: [{ name: 'Teams' }, { name: getGameRouteName(game) }] };
 }
 
 export function isGameVisible(): boolean {

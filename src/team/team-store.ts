@@ -22,8 +22,8 @@ export function findTeam(teamId: string): Team | undefined {
   return useTeamStore.getState().teams.find((team) => team.id === teamId);
 }
 
-/** Returns undefined once the team is deleted. */
-export function useTeam(teamId: string): Team | undefined {
+/** Returns undefined without a teamId, or once the team is deleted. */
+export function useTeam(teamId: string | undefined): Team | undefined {
   return useTeamStore(({ teams }) => teams.find((team) => team.id === teamId));
 }
 

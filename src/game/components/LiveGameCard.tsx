@@ -5,6 +5,7 @@ import { AppText, Button, Numeral } from '@/components/ui';
 import { formatClock } from '@/game-state';
 import { useAppNavigation } from '@/navigation';
 
+import { getGameRouteName } from '../game-route';
 import { formatNextStep } from '../text/status-text';
 import { useLiveGame } from '../use-live-game';
 import { GameStatus } from './GameStatus';
@@ -37,7 +38,7 @@ export function LiveGameCard(): ReactElement | null {
         label={isFinished ? 'Open the summary' : 'Back to the game'}
         variant="accent"
         size="small"
-        onPress={() => navigation.navigate(isFinished ? 'Summary' : 'Game')}
+        onPress={() => navigation.navigate(getGameRouteName(game))}
       />
     </View>
   );

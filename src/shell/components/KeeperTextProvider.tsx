@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KEEPER_TEXT, KeeperTextContext, LOCKED_PLAYER_TEXT } from '@/components/keeper-text';
 import { useGameStore } from '@/game';
 import type { RootStackParamList } from '@/navigation';
-import { getSport, useTeamStore } from '@/team';
+import { getSport, useTeam } from '@/team';
 
 type Props = { params: RootStackParamList[keyof RootStackParamList]; children: ReactNode };
 
@@ -12,7 +12,7 @@ export function KeeperTextProvider({ params, children }: Props): ReactElement {
   // Read once, because the summary stays on screen after saving has cleared the active game.
   const [activeTeamId] = useState(() => useGameStore.getState().game?.teamId);
   const teamId = params && 'teamId' in params ? params.teamId : activeTeamId;
-  const sport = useTeamStore(({ teams }) => teams.find(({ id }) => id === teamId)?.sport);
+  const sport = useTeam(teamId)?.sport;
   const hasKeeper = sport === undefined || getSport(sport).hasKeeper;
 
   return (

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { PlanView } from '@/components/plan';
 import { Button, Notice } from '@/components/ui';
-import { setActiveGame, useGameStore } from '@/game';
+import { getGameRouteName, setActiveGame, useGameStore } from '@/game';
 import type { Game } from '@/game-state';
 import { createId } from '@/lib';
 import { useAppNavigation, type ScreenProps } from '@/navigation';
@@ -21,8 +21,8 @@ function DraftPlanView({ draft }: { draft: GameDraft }): ReactElement {
   const { game, hasOutdatedEdits, setGame, discardEdits } = useDraftPlan(draft);
   const [conflictingGame, setConflictingGame] = useState<Game>();
 
-  function openGame({ state }: Game): void {
-    const name = state === 'finished' ? 'Summary' : 'Game';
+  function openGame(activeGame: Game): void {
+    const name = getGameRouteName(activeGame);
     // With its key, Teams stays mounted.
     const teamsRouteKey = navigation.getState().routes[0]?.key;
     navigation.reset({ index: 1, routes: [{ name: 'Teams', key: teamsRouteKey }, { name }] });
